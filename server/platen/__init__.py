@@ -1,0 +1,1 @@
+"""Platen API server."""

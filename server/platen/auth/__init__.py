@@ -1,0 +1,1 @@
+"""Accounts, the hosted sign-in flow, sessions and tokens."""

@@ -1,0 +1,72 @@
+"""The engine, and the session dependency that gives each request one transaction."""
+
+import logging
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from asyncpg import PostgresError
+from fastapi import Depends, Request
+from sqlalchemy import exc
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+
+from platen.errors import ApiError, ErrorCode
+
+POOL_SIZE = 10
+# Shorter than the app's request timeout, so that the app receives the 503.
+CONNECTION_TIMEOUT_SECONDS = 10
+CONNECTION_ERRORS = (OSError, PostgresError, exc.DBAPIError, exc.TimeoutError)
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+logger = logging.getLogger(__name__)
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    """Create an engine for a plain postgresql:// URL."""
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        # asyncpg parses the URL itself, so libpq options such as sslmode work.
+        connect_args={"dsn": database_url, "timeout": CONNECTION_TIMEOUT_SECONDS},
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=CONNECTION_TIMEOUT_SECONDS,
+        # Parameters can be tokens, and exceptions are logged.
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+def report_unavailable_database(cause: Exception) -> ApiError:
+    logger.warning("database unavailable: %r", cause)
+    return ApiError(ErrorCode.SERVICE_UNAVAILABLE, "database unavailable")
+
+
+async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Commit if the route returns, and roll back if it raises."""
+    session_factory: SessionFactory = request.app.state.session_factory
+    async with session_factory() as session:
+        try:
+            await session.connection()
+        except CONNECTION_ERRORS as error:
+            raise report_unavailable_database(error) from error
+        try:
+            yield session
+            await session.commit()
+        except ConnectionError as error:
+            raise report_unavailable_database(error) from error
+        except exc.DBAPIError as error:
+            if error.connection_invalidated:
+                raise report_unavailable_database(error) from error
+            raise
+
+
+# The function scope commits before the response is sent.
+DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]

@@ -1,0 +1,60 @@
+"""Exception handlers that give every error the ErrorResponse shape."""
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from platen.errors import STATUS_CODES, ApiError, ErrorCode, ErrorResponse
+
+# FastAPI raises any other status for a body that it cannot parse.
+FRAMEWORK_ERROR_CODES = {
+    401: ErrorCode.UNAUTHENTICATED,
+    404: ErrorCode.NOT_FOUND,
+    405: ErrorCode.METHOD_NOT_ALLOWED,
+    413: ErrorCode.PAYLOAD_TOO_LARGE,
+}
+
+
+async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+    body = ErrorResponse(
+        code=error.code, message=error.message, field_errors=error.field_errors
+    )
+    return JSONResponse(
+        body.model_dump(exclude_none=True), STATUS_CODES[error.code], error.headers
+    )
+
+
+async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+    code = FRAMEWORK_ERROR_CODES.get(error.status_code, ErrorCode.VALIDATION_FAILED)
+    return await handle_api_error(
+        request, ApiError(code, error.detail, headers=error.headers)
+    )
+
+
+async def handle_validation_error(
+    request: Request, error: RequestValidationError
+) -> JSONResponse:
+    field_errors = {
+        format_field_path(detail["loc"]): detail["msg"] for detail in error.errors()
+    }
+    message = f"invalid request fields: {', '.join(field_errors)}"
+    return await handle_api_error(
+        request,
+        ApiError(ErrorCode.VALIDATION_FAILED, message, field_errors=field_errors),
+    )
+
+
+def format_field_path(location: tuple[str | int, ...]) -> str:
+    """Format ("body", "trays", 0) as "trays.0", and a whole-body error as "body"."""
+    source, *path = location
+    # A JSON syntax error is located by a character offset instead of a field.
+    if not path or isinstance(path[0], int):
+        return str(source)
+    return ".".join(map(str, path))
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    app.exception_handler(ApiError)(handle_api_error)
+    app.exception_handler(HTTPException)(handle_http_error)
+    app.exception_handler(RequestValidationError)(handle_validation_error)

@@ -1,0 +1,1 @@
+"""Reports and readings that kiosks send, and their keys."""

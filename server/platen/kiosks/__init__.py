@@ -1,0 +1,1 @@
+"""Kiosks, which house printers."""

@@ -1,0 +1,1 @@
+"""Outgoing mail: message templates and SMTP delivery."""

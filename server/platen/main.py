@@ -1,0 +1,93 @@
+"""The application factory: `uvicorn --factory platen.main:create_app`."""
+
+from collections.abc import AsyncIterator, Sequence
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+
+from platen import health
+from platen.auth.router import router as auth_router
+from platen.body_limit import BodyLimitMiddleware
+from platen.config import Settings, load_settings
+from platen.database import create_database_engine, create_session_factory
+from platen.error_handlers import add_error_handlers
+from platen.errors import ErrorResponse
+from platen.intake.router import router as intake_router
+from platen.issues.router import router as issues_router
+from platen.kiosks.router import router as kiosks_router
+from platen.mail.sender import MailSender, SmtpMailSender
+from platen.notifications.router import router as notifications_router
+from platen.organizations.router import router as organizations_router
+from platen.photos.router import router as photos_router
+from platen.printers.router import router as printers_router
+from platen.realtime.router import router as realtime_router
+from platen.request_logging import RequestLoggingMiddleware, configure_logging
+from platen.tasks.router import router as tasks_router
+from platen.users.router import router as users_router
+
+ROUTERS = (
+    health.router,
+    tasks_router,
+    printers_router,
+    intake_router,
+    notifications_router,
+    users_router,
+    auth_router,
+    photos_router,
+    issues_router,
+    kiosks_router,
+    organizations_router,
+    realtime_router,
+)
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.engine.dispose()
+
+
+def create_unconfigured_app() -> FastAPI:
+    app = FastAPI(
+        title="Platen",
+        version=version("platen"),
+        lifespan=run_lifespan,
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "Request refused"},
+            503: {"model": ErrorResponse, "description": "Database unavailable"},
+        },
+        generate_unique_id_function=lambda route: route.name,
+        redirect_slashes=False,
+        # The documentation pages load their scripts from a third-party host.
+        docs=None,
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLoggingMiddleware)
+    return app
+
+
+def create_app(
+    settings: Settings | None = None,
+    mail_sender: MailSender | None = None,
+    extra_redirect_uris: Sequence[str] = (),
+) -> FastAPI:
+    configure_logging()
+    settings = settings or load_settings(Settings)
+    app = create_unconfigured_app()
+    app.state.settings = settings
+    app.state.engine = create_database_engine(settings.database_url)
+    app.state.session_factory = create_session_factory(app.state.engine)
+    app.state.mail_sender = mail_sender or SmtpMailSender(
+        settings.smtp_url, settings.mail_from
+    )
+    app.state.extra_redirect_uris = extra_redirect_uris
+    return app
+
+
+def build_openapi_schema() -> dict[str, object]:
+    """Return the content of openapi.json, which needs no environment."""
+    return create_unconfigured_app().openapi()

@@ -1,0 +1,1 @@
+"""Printers and their derived status."""

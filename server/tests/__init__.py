@@ -1,0 +1,1 @@
+"""Server tests, which run on a real PostgreSQL database."""
