@@ -1,0 +1,101 @@
+/** Toasts. They render under an open sheet, so sheets show errors inline. */
+import { AccessibilityInfo, View } from 'react-native';
+import { Notifier, NotifierRoot } from 'react-native-notifier';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import {
+  CORNER_RADIUS,
+  createThemedStyles,
+  SPACE,
+  type Tone,
+} from '../../theme';
+import { joinDetails } from '../../utils/text';
+import { IconTile } from '../indicators/IconTile';
+import { Icon, type IconName } from '../primitives/Icon';
+import { ThemedText } from '../primitives/ThemedText';
+import { TONE_ICONS } from './NoticeBanner';
+
+const DURATION_MS = 4000;
+const PRESSABLE_DURATION_MS = 6000;
+
+type Toast = {
+  title: string;
+  message?: string;
+  tone?: Tone;
+  icon?: IconName;
+  onPress?: () => void;
+};
+
+// The notifier keeps a hidden toast mounted off screen, where screen readers
+// would still find it, so the card of that toast renders nothing.
+const useToastStore = create<{ hiddenToast: Toast | null }>(() => ({
+  hiddenToast: null,
+}));
+
+export function showToast(toast: Toast): void {
+  AccessibilityInfo.announceForAccessibility(
+    joinDetails(toast.title, toast.message),
+  );
+  Notifier.showNotification({
+    Component: ToastCard,
+    componentProps: { toast },
+    duration: toast.onPress ? PRESSABLE_DURATION_MS : DURATION_MS,
+    onPress: toast.onPress,
+    onHidden: () => useToastStore.setState({ hiddenToast: toast }),
+  });
+}
+
+/** Mount once, after the navigator and inside GestureHandlerRootView. */
+export function ToastRoot() {
+  return <NotifierRoot />;
+}
+
+function ToastCard({ toast }: { toast: Toast }) {
+  const { title, message, tone = 'info', icon, onPress } = toast;
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const isHidden = useToastStore(state => state.hiddenToast === toast);
+  if (isHidden) {
+    return null;
+  }
+  return (
+    <View
+      accessible
+      role={onPress ? 'button' : 'alert'}
+      aria-label={joinDetails(title, message)}
+      accessibilityActions={onPress && [{ name: 'activate' }]}
+      onAccessibilityAction={onPress}
+      style={[styles.card, { marginTop: top + SPACE.xs }]}
+    >
+      <IconTile icon={icon ?? TONE_ICONS[tone]} tone={tone} />
+      <View style={styles.body}>
+        <ThemedText variant="rowTitle" numberOfLines={3}>
+          {title}
+        </ThemedText>
+        {message ? (
+          <ThemedText variant="caption" color="secondaryText" numberOfLines={2}>
+            {message}
+          </ThemedText>
+        ) : null}
+      </View>
+      {onPress && <Icon name="chevron-right" size={22} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    marginHorizontal: SPACE.md,
+    padding: SPACE.md,
+    borderRadius: CORNER_RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.raisedSurface,
+    boxShadow: floatingShadow,
+  },
+  body: { flex: 1 },
+}));

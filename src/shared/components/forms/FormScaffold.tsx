@@ -1,0 +1,71 @@
+/** The frame of every form screen: header, fields and a fixed submit bar. */
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { t } from '../../i18n';
+import { useIsOffline } from '../../store/connectionStore';
+import { SCREEN_MARGIN, SPACE } from '../../theme';
+import { Button } from '../buttons/Button';
+import { DisabledReason } from '../feedback/DisabledReason';
+import { NoticeBanner } from '../feedback/NoticeBanner';
+import { StackHeader } from '../header/StackHeader';
+import { BottomBar } from '../layout/BottomBar';
+import { KeyboardAvoidingArea } from '../layout/KeyboardAvoidingArea';
+import { ScreenContainer } from '../layout/ScreenContainer';
+import { DiscardGuard } from './DiscardGuard';
+import type { FormSubmission } from './useFormSubmission';
+
+type Props = {
+  title: string;
+  submitLabel: string;
+  submission: FormSubmission;
+  children: ReactNode;
+  headerAction?: ReactNode;
+  offlineReason?: string;
+};
+
+export function FormScaffold({
+  title,
+  submitLabel,
+  submission,
+  children,
+  headerAction,
+  offlineReason = t('common.offlineSave'),
+}: Props) {
+  const isOffline = useIsOffline();
+  const { submit, isSubmitting, isDirty, hasFieldErrors, errorMessage } =
+    submission;
+  return (
+    <ScreenContainer>
+      <KeyboardAvoidingArea>
+        <StackHeader title={title} action={headerAction} />
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.fields}
+        >
+          {children}
+        </ScrollView>
+        <BottomBar disabledReason={isOffline ? offlineReason : null}>
+          {errorMessage ? (
+            <NoticeBanner tone="danger" message={errorMessage} />
+          ) : null}
+          {hasFieldErrors && !isOffline && (
+            <DisabledReason text={t('common.checkFields')} />
+          )}
+          <Button
+            label={submitLabel}
+            isLoading={isSubmitting}
+            isDisabled={isOffline}
+            onPress={submit}
+          />
+        </BottomBar>
+      </KeyboardAvoidingArea>
+      {/* A save navigates away while it is still submitting. */}
+      <DiscardGuard isEnabled={isDirty && !isSubmitting} />
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACE.lg, padding: SCREEN_MARGIN },
+});

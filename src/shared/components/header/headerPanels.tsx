@@ -1,0 +1,121 @@
+/** The translucent panels of a header: counts, or labelled facts. */
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { t } from '../../i18n';
+import {
+  CARD_PADDING,
+  CORNER_RADIUS,
+  createThemedStyles,
+  SPACE,
+} from '../../theme';
+import { ThemedText } from '../primitives/ThemedText';
+
+type Statistic = {
+  label: string;
+  /** Null while the value is loading. */
+  value: number | null;
+  suffix?: string;
+  /** Highlights a value above zero. */
+  isCritical?: boolean;
+};
+
+type Fact = { label: string; value: string; isCritical?: boolean };
+
+export function StatisticsPanel({ statistics }: { statistics: Statistic[] }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.panel}>
+      {statistics.map(({ label, value, suffix, isCritical }, index) => {
+        const count = value ?? t('common.noValue');
+        const suffixText = value !== null && suffix ? ` ${suffix}` : '';
+        return (
+          <PanelCell
+            key={label}
+            index={index}
+            label={label}
+            value={`${count}${suffixText}`}
+          >
+            <ThemedText
+              variant="detailTitle"
+              color={isCritical && value ? 'danger' : 'text'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {count}
+              <ThemedText
+                variant="secondary"
+                weight="medium"
+                color="secondaryText"
+              >
+                {suffixText}
+              </ThemedText>
+            </ThemedText>
+            <ThemedText
+              variant="caption"
+              color="secondaryText"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {label}
+            </ThemedText>
+          </PanelCell>
+        );
+      })}
+    </View>
+  );
+}
+
+export function FactsPanel({ facts }: { facts: Fact[] }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.panel}>
+      {facts.map(({ label, value, isCritical }, index) => (
+        <PanelCell key={label} index={index} label={label} value={value}>
+          <ThemedText variant="caption" color="secondaryText">
+            {label}
+          </ThemedText>
+          <ThemedText
+            variant="rowTitle"
+            color={isCritical ? 'danger' : 'text'}
+            numberOfLines={2}
+          >
+            {value}
+          </ThemedText>
+        </PanelCell>
+      ))}
+    </View>
+  );
+}
+
+type CellProps = PropsWithChildren<{
+  index: number;
+  label: string;
+  value: string;
+}>;
+
+function PanelCell({ index, label, value, children }: CellProps) {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      aria-label={t('common.labelledValue', { label, value })}
+      style={[styles.cell, index > 0 && styles.dividedCell]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: {
+    flexDirection: 'row',
+    paddingVertical: 10,
+    borderRadius: CORNER_RADIUS.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  cell: { flex: 1, paddingLeft: CARD_PADDING, paddingRight: SPACE.xs },
+  dividedCell: { borderLeftWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,2 @@
+/** English text of the admin feature. */
+export const admin = {} as const;

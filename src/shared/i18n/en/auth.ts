@@ -1,0 +1,2 @@
+/** English text of the auth feature. */
+export const auth = {} as const;

@@ -1,0 +1,2 @@
+/** English text of the history feature. */
+export const history = {} as const;

@@ -1,0 +1,2 @@
+/** English text of the navigation feature. */
+export const navigation = {} as const;

@@ -1,0 +1,2 @@
+/** English text of the notes feature. */
+export const notes = {} as const;

@@ -1,0 +1,2 @@
+/** English text of the notifications feature. */
+export const notifications = {} as const;

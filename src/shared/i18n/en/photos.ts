@@ -1,0 +1,2 @@
+/** English text of the photos feature. */
+export const photos = {} as const;

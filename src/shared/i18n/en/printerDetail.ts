@@ -1,0 +1,2 @@
+/** English text of the printer detail feature. */
+export const printerDetail = {} as const;

@@ -1,0 +1,2 @@
+/** English text of the printers feature. */
+export const printers = {} as const;

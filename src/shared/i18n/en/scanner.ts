@@ -1,0 +1,2 @@
+/** English text of the scanner feature. */
+export const scanner = {} as const;

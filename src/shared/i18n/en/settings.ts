@@ -1,0 +1,2 @@
+/** English text of the settings feature. */
+export const settings = {} as const;

@@ -1,0 +1,2 @@
+/** English text of the task detail feature. */
+export const taskDetail = {} as const;

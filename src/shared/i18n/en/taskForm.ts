@@ -1,0 +1,2 @@
+/** English text of the task form feature. */
+export const taskForm = {} as const;

@@ -1,0 +1,2 @@
+/** English text of the team feature. */
+export const team = {} as const;
