@@ -10,7 +10,7 @@ from pydantic import BaseModel, Field, TypeAdapter
 from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from platen.tasks.models import TaskStatus
+from platen.tasks.models import TaskPriority, TaskStatus
 
 EVENT_CHANNEL = "platen_events"
 
@@ -18,6 +18,7 @@ EVENT_CHANNEL = "platen_events"
 class PreviousTaskState(BaseModel):
     status: TaskStatus
     assignee_id: UUID | None
+    priority: TaskPriority
 
 
 class TaskChanged(BaseModel):

@@ -44,6 +44,11 @@ LOCK_PRINTER = select_for_update(Printer).where(
 LOCK_TASK = select_for_update(Task).where(
     Task.id == bindparam("id"), Task.org_id == bindparam("org_id")
 )
+LOCK_TASK_PRINTER = (
+    select_for_update(Printer)
+    .join(Task)
+    .where(Task.id == bindparam("id"), Task.org_id == bindparam("org_id"))
+)
 
 
 async def lock_organization(session: AsyncSession, org_id: UUID) -> Organization:
@@ -71,3 +76,13 @@ async def lock_task(session: AsyncSession, org_id: UUID, task_id: UUID) -> Task:
     if task is None:
         raise NotFoundError("task", task_id)
     return task
+
+
+async def lock_printer_and_task(
+    session: AsyncSession, org_id: UUID, task_id: UUID
+) -> tuple[Printer, Task]:
+    """Lock a task after its printer, whose lock guards the printer's issues."""
+    printer = await session.scalar(LOCK_TASK_PRINTER, {"id": task_id, "org_id": org_id})
+    if printer is None:
+        raise NotFoundError("task", task_id)
+    return printer, await lock_task(session, org_id, task_id)

@@ -5,8 +5,10 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from pydantic.json_schema import models_json_schema
 
 from platen import health
+from platen.auth.pages import configure_sign_in_pages
 from platen.auth.router import router as auth_router
 from platen.body_limit import BodyLimitMiddleware
 from platen.config import Settings, load_settings
@@ -21,7 +23,9 @@ from platen.notifications.router import router as notifications_router
 from platen.organizations.router import router as organizations_router
 from platen.photos.router import router as photos_router
 from platen.printers.router import router as printers_router
+from platen.realtime.lifespan import run_realtime
 from platen.realtime.router import router as realtime_router
+from platen.realtime.schemas import SOCKET_SCHEMAS
 from platen.request_logging import RequestLoggingMiddleware, configure_logging
 from platen.tasks.router import router as tasks_router
 from platen.users.router import router as users_router
@@ -44,7 +48,8 @@ ROUTERS = (
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with run_realtime(app, app.state.settings):
+        yield
     await app.state.engine.dispose()
 
 
@@ -64,6 +69,7 @@ def create_unconfigured_app() -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
+    configure_sign_in_pages(app)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
@@ -90,4 +96,11 @@ def create_app(
 
 def build_openapi_schema() -> dict[str, object]:
     """Return the content of openapi.json, which needs no environment."""
-    return create_unconfigured_app().openapi()
+    schema = create_unconfigured_app().openapi()
+    _, socket_schema = models_json_schema(
+        [(model, "serialization") for model in SOCKET_SCHEMAS],
+        ref_template="#/components/schemas/{model}",
+    )
+    components = schema["components"]
+    components["schemas"] = socket_schema["$defs"] | components["schemas"]
+    return schema

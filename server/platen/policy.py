@@ -123,7 +123,8 @@ def is_action_permitted(
 
 
 def list_allowed_actions(actor: Actor, task: TaskState) -> tuple[TaskAction, ...]:
-    """Return the allowedActions of a task that the actor can view."""
+    if not can_view_task(actor, task):
+        return ()
     return compute_allowed_actions(
         actor.permissions, task.status, task.assignee_id == actor.id
     )

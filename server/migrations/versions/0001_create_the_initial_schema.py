@@ -116,7 +116,6 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.String(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=True),
-        sa.Column("code_challenge", sa.String(), nullable=False),
         sa.Column("sign_in_code_hash", sa.String(), nullable=False),
         sa.Column("wrong_code_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
@@ -126,12 +125,6 @@ def upgrade() -> None:
             name=op.f("fk_authorization_requests_account_id"),
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_authorization_requests")),
-    )
-    op.create_index(
-        op.f("ix_authorization_requests_email"),
-        "authorization_requests",
-        ["email"],
-        unique=False,
     )
     op.create_table(
         "kiosks",
@@ -784,9 +777,6 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_kiosks_org_id"), table_name="kiosks")
     op.drop_table("kiosks")
-    op.drop_index(
-        op.f("ix_authorization_requests_email"), table_name="authorization_requests"
-    )
     op.drop_table("authorization_requests")
     op.drop_table("authorization_codes")
     op.drop_index(op.f("ix_auth_sessions_account_id"), table_name="auth_sessions")

@@ -1,7 +1,7 @@
-"""The statuses from which each task action can start, and checks of a task's state."""
+"""The task state machine, and checks of a task's state against a request."""
 
 from platen.errors import ApiError, ErrorCode
-from platen.tasks.models import Task, TaskAction, TaskStatus
+from platen.tasks.models import Task, TaskAction, TaskStatus, TimelineAction
 
 ACTIVE_STATUSES = {TaskStatus.ASSIGNED, TaskStatus.IN_PROGRESS, TaskStatus.PAUSED}
 UNCLOSED_STATUSES = {TaskStatus.OPEN, *ACTIVE_STATUSES}
@@ -18,6 +18,17 @@ SOURCE_STATUSES = {
     TaskAction.CANCEL: UNCLOSED_STATUSES,
     TaskAction.NOTE: UNCLOSED_STATUSES,
     TaskAction.PHOTO: UNCLOSED_STATUSES,
+}
+# A change that is not listed keeps the status.
+TARGET_STATUSES = {
+    TimelineAction.CLAIM: TaskStatus.ASSIGNED,
+    TimelineAction.ASSIGN: TaskStatus.ASSIGNED,
+    TimelineAction.START: TaskStatus.IN_PROGRESS,
+    TimelineAction.RESUME: TaskStatus.IN_PROGRESS,
+    TimelineAction.PAUSE: TaskStatus.PAUSED,
+    TimelineAction.COMPLETE: TaskStatus.COMPLETED,
+    TimelineAction.RELEASE: TaskStatus.OPEN,
+    TimelineAction.CANCEL: TaskStatus.CANCELLED,
 }
 
 
