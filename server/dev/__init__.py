@@ -1,0 +1,1 @@
+"""Development tooling: sample data and stand-ins. Production never imports it."""
