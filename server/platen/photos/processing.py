@@ -1,0 +1,78 @@
+"""Pure, CPU-bound conversion of an upload to upright JPEGs without metadata."""
+
+from dataclasses import dataclass
+from io import BytesIO
+
+from PIL import Image, ImageOps
+
+from platen.body_limit import MAX_PHOTO_BYTES
+from platen.errors import ApiError, ErrorCode
+from platen.photos.schemas import PhotoSize
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_PIXEL_COUNT = 50_000_000
+# Phones cannot draw a bitmap that is much larger.
+FULL_BOUNDS = (4096, 4096)
+THUMBNAIL_BOUNDS = (480, 480)
+JPEG_QUALITY = 85
+
+
+@dataclass(frozen=True)
+class ProcessedPhoto:
+    width: int
+    height: int
+    contents: dict[PhotoSize, bytes]
+
+
+def process_photo(content: bytes) -> ProcessedPhoto:
+    """Raise ApiError unless content is a complete image within the limits."""
+    if len(content) > MAX_PHOTO_BYTES:
+        raise _build_size_error()
+    try:
+        image = _decode_image(content)
+    except Image.DecompressionBombError as error:
+        raise _build_size_error() from error
+    # Pillow's decoders raise all three types for malformed data.
+    except (OSError, SyntaxError, ValueError) as error:
+        problem = f"must be a complete image: formats={','.join(ACCEPTED_FORMATS)}"
+        raise ApiError(
+            ErrorCode.VALIDATION_FAILED,
+            f"file {problem}",
+            field_errors={"file": problem},
+        ) from error
+    thumbnail = image.copy()
+    thumbnail.thumbnail(THUMBNAIL_BOUNDS)
+    return ProcessedPhoto(
+        width=image.width,
+        height=image.height,
+        contents={
+            PhotoSize.FULL: _encode_jpeg(image),
+            PhotoSize.THUMBNAIL: _encode_jpeg(thumbnail),
+        },
+    )
+
+
+def _decode_image(content: bytes) -> Image.Image:
+    with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
+        # Only the header has been read so far.
+        if source.width * source.height > MAX_PIXEL_COUNT:
+            raise _build_size_error()
+        source.thumbnail(FULL_BOUNDS)
+        upright = ImageOps.exif_transpose(source).convert("RGBA")
+    # A new image inherits no EXIF, XMP or comment, and flattens transparency.
+    image = Image.new("RGB", upright.size, "white")
+    image.paste(upright, mask=upright)
+    return image
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
+    buffer = BytesIO()
+    image.save(buffer, "JPEG", quality=JPEG_QUALITY)
+    return buffer.getvalue()
+
+
+def _build_size_error() -> ApiError:
+    return ApiError(
+        ErrorCode.PAYLOAD_TOO_LARGE,
+        f"photo too large: max_bytes={MAX_PHOTO_BYTES} max_pixels={MAX_PIXEL_COUNT}",
+    )
