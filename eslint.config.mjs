@@ -64,7 +64,13 @@ export default defineConfig(
   ]),
   js.configs.recommended,
   { rules: { curly: 'error', eqeqeq: 'error' } },
-  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{js,mjs}'],
+    languageOptions: {
+      globals: globals.node,
+      parser: typescript.parser,
+    },
+  },
   {
     files: ['**/*.{ts,tsx,mts}'],
     extends: [
