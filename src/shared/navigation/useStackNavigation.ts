@@ -1,0 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+import type { StackRoutes } from './routes';
+
+/** Returns the navigation object, typed with the app's routes. */
+export function useStackNavigation(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation();
+}

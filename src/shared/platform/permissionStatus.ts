@@ -1,0 +1,5 @@
+/**
+ * The state of a system permission. `denied` can be requested again; `blocked`
+ * changes only in the system settings.
+ */
+export type PermissionStatus = 'granted' | 'denied' | 'blocked';

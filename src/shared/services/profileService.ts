@@ -1,0 +1,35 @@
+/** Loads the profile, and removes the data that changed permissions may hide. */
+import { isEqual } from 'es-toolkit';
+
+import { apiClient } from '../api/apiClient';
+import { restartPendingReads } from '../api/pendingRequests';
+import type { Profile } from '../api/types';
+import { retainRecentTasks } from '../store/printerStore';
+import { getProfile, setProfile, useSessionStore } from '../store/sessionStore';
+import { isTaskListed } from '../store/taskScopes';
+import { retainTasks, useTaskStore } from '../store/taskStore';
+
+/**
+ * Keeps only the tasks on the user's lists; the next synchronization restores
+ * the others that are still visible. Tombstones go, since a removed task can
+ * become visible at the same version.
+ */
+export function resetTaskVisibility(): void {
+  const profile = getProfile();
+  restartPendingReads();
+  useTaskStore.setState({ tombstones: {} });
+  retainTasks(task => isTaskListed(task, profile));
+  retainRecentTasks(task => isTaskListed(task, profile));
+}
+
+export async function fetchProfile(): Promise<void> {
+  const { data: profile } = await apiClient.get<Profile>('/me');
+  const previousProfile = useSessionStore.getState().profile;
+  setProfile(profile);
+  if (
+    previousProfile &&
+    !isEqual(previousProfile.permissions, profile.permissions)
+  ) {
+    resetTaskVisibility();
+  }
+}
