@@ -1,0 +1,5 @@
+export { NotAuthorizedScreen } from './screens/NotAuthorizedScreen';
+export { ProfileUnavailableScreen } from './screens/ProfileUnavailableScreen';
+export { SignInScreen } from './screens/SignInScreen';
+export { SplashScreen } from './screens/SplashScreen';
+export { restoreSession, signOut } from './services/sessionService';
