@@ -1,2 +1,8 @@
-/** English text of the navigation feature. */
-export const navigation = {} as const;
+/** English text of the tab bar. */
+export const navigation = {
+  MyTasks: 'My Tasks',
+  Available: 'Available',
+  Team: 'Team',
+  Printers: 'Printers',
+  History: 'History',
+} as const;

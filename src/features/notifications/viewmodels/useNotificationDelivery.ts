@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+
+import { runInBackground } from '../../../shared/api/runInBackground';
+import { getPlatformAdapters } from '../../../shared/platform/platformAdapters';
+import { useSyncStore } from '../../../shared/store/syncStore';
+import { fetchNotifications } from '../services/notificationService';
+import { registerDevice } from '../services/pushService';
+import { receiveNotification } from './notificationHandlers';
+
+/** Listens for push messages, and catches up after each synchronization. */
+export function useNotificationDelivery(): void {
+  const syncCount = useSyncStore(state => state.syncCount);
+
+  useEffect(
+    () => getPlatformAdapters().pushGateway.onMessage(receiveNotification),
+    [],
+  );
+
+  useEffect(() => {
+    if (syncCount > 0) {
+      runInBackground(fetchNotifications());
+      runInBackground(registerDevice());
+    }
+  }, [syncCount]);
+}
