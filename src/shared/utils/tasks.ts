@@ -12,14 +12,14 @@ export const TASK_PRIORITIES = [
   'low',
 ] as const satisfies readonly TaskPriority[];
 
-export const ACTIVE_TASK_STATUSES: readonly TaskStatus[] = [
+export const ACTIVE_TASK_STATUSES = [
   'assigned',
   'in_progress',
   'paused',
-];
+] as const satisfies readonly TaskStatus[];
 
 export function isTaskActive(task: Pick<TaskSummary, 'status'>): boolean {
-  return ACTIVE_TASK_STATUSES.includes(task.status);
+  return ACTIVE_TASK_STATUSES.some(status => status === task.status);
 }
 
 export function isTaskClosed(task: Pick<TaskSummary, 'status'>): boolean {

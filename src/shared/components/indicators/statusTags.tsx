@@ -2,6 +2,7 @@
 import type { PrinterStatus, TaskPriority, TaskStatus } from '../../api/types';
 import { t } from '../../i18n';
 import type { Tone } from '../../theme';
+import { TASK_PRIORITIES } from '../../utils/tasks';
 import type { IconName } from '../primitives/Icon';
 import { Tag } from './Tag';
 
@@ -11,6 +12,12 @@ export const PRIORITY_APPEARANCE = {
   normal: { tone: 'info', icon: 'equal' },
   low: { tone: 'neutral', icon: 'chevron-down' },
 } as const satisfies Record<TaskPriority, { tone: Tone; icon: IconName }>;
+
+export const PRIORITY_OPTIONS = TASK_PRIORITIES.map(priority => ({
+  value: priority,
+  label: t(`enums.taskPriority.${priority}`),
+  ...PRIORITY_APPEARANCE[priority],
+}));
 
 export const TASK_STATUS_TONES: Record<TaskStatus, Tone> = {
   open: 'neutral',

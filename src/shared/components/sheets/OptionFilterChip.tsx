@@ -21,6 +21,9 @@ export function OptionFilterChip<Value extends string>({
 }: Props<Value>) {
   const sheet = useSheet();
   const selectedLabel = options.find(option => option.value === value)?.label;
+  if (options.length === 0 && value === null) {
+    return null;
+  }
   return (
     <>
       <FilterChip

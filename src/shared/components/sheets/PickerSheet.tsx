@@ -17,14 +17,15 @@ type ListProps<Item> = {
   searchItems: (items: readonly Item[], query: string) => readonly Item[];
   searchPlaceholder: string;
   renderRow: (item: Item) => ReactNode;
-  emptyMessage: string;
+  emptyMessage?: string;
   /** Replaces `emptyMessage` while the items are loading or failed to load. */
   placeholder?: ReactElement | null;
 };
 
-type Props<Item> = SheetProps &
-  Omit<SheetContentProps, 'children' | 'isScrollable'> &
-  ListProps<Item>;
+export type PickerSheetFrameProps = SheetProps &
+  Omit<SheetContentProps, 'children' | 'isScrollable'>;
+
+type Props<Item> = PickerSheetFrameProps & ListProps<Item>;
 
 export function PickerSheet<Item extends { id: string }>(props: Props<Item>) {
   const isSearchable = props.items.length >= MIN_SEARCHABLE_ITEM_COUNT;

@@ -12,6 +12,8 @@ import { useIsMotionReduced } from '../../utils/motion';
 import { SHEET_EXIT_DURATION_MS } from './useSheetPresentation';
 
 const ENTER_DURATION_MS = 280;
+const ENTER_EASING = Easing.bezier(0.1, 0.8, 0.2, 1);
+const EXIT_EASING = Easing.bezier(0.4, 0, 1, 1);
 const CLOSE_DRAG_DISTANCE = 80;
 
 function animateOffset(offset: Animated.Value, toValue: number) {
@@ -19,7 +21,7 @@ function animateOffset(offset: Animated.Value, toValue: number) {
   return Animated.timing(offset, {
     toValue,
     duration: isEntering ? ENTER_DURATION_MS : SHEET_EXIT_DURATION_MS,
-    easing: isEntering ? Easing.out(Easing.cubic) : Easing.in(Easing.quad),
+    easing: isEntering ? ENTER_EASING : EXIT_EASING,
     useNativeDriver: true,
   });
 }

@@ -5,6 +5,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  done: 'Done',
   retry: 'Retry',
   you: 'You',
   unassigned: 'Unassigned',

@@ -6,6 +6,7 @@ export const errors = {
   not_authorized: 'Your account is not authorized for this app',
   forbidden: 'You no longer have access to this.',
   not_found: 'This was removed, or you can no longer see it.',
+  method_not_allowed: 'The server does not support this. Update the app.',
   task_already_claimed: 'Already taken by another technician',
   version_conflict: 'This task changed; review and retry',
   task_closed: 'This task is already completed or cancelled',

@@ -1,2 +1,31 @@
-/** English text of the team feature. */
-export const team = {} as const;
+/** English text of the Team tab and the Assign sheet. */
+export const team = {
+  title: 'Team',
+  taskCount_one: '{{count}} task',
+  taskCount_other: '{{count}} tasks',
+  assigneeCount_one: '{{count}} person at work',
+  assigneeCount_other: '{{count}} people at work',
+  assignee: 'Assignee',
+  newTask: 'New task',
+  emptyTitle: 'No work waiting',
+  emptyMessage: 'Create a task here, or from an issue on a printer.',
+  offline: 'Connect to create or assign tasks',
+  assign: {
+    button: 'Assign',
+    assignTask: 'Assign {{title}}',
+    reassignTask: 'Reassign {{title}}, now with {{name}}',
+    title: 'Assign task',
+    reassignTitle: 'Reassign task',
+    choose: 'Choose a person',
+    confirm: 'Assign to {{name}}',
+    done: 'Assigned to {{name}}',
+    offline: 'Connect to assign this task',
+  },
+  members: {
+    search: 'Search by name',
+    loadFailed: 'Could not load the team',
+    workload: '{{count}} of {{limit}} active',
+    atLimit: 'At limit',
+    current: 'Current',
+  },
+} as const;

@@ -1,0 +1,3 @@
+/** The forms in which a lead creates and edits tasks. */
+export { EditTaskScreen } from './screens/EditTaskScreen';
+export { NewTaskScreen } from './screens/NewTaskScreen';

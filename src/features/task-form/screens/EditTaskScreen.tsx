@@ -1,0 +1,55 @@
+/** Edit task: the form once the task has loaded, and its states before that. */
+import { ScrollView } from 'react-native';
+
+import {
+  EmptyState,
+  LoadErrorState,
+  RowGroupSkeleton,
+  ScreenContainer,
+  StackHeader,
+  useContentStyle,
+} from '../../../shared/components';
+import { useTaskDetail } from '../../../shared/hooks/useStoredDetail';
+import { t } from '../../../shared/i18n';
+import type { StackScreenProps } from '../../../shared/navigation/routes';
+import { EditTaskForm } from '../components/EditTaskForm';
+
+export function EditTaskScreen({
+  route,
+  navigation,
+}: StackScreenProps<'EditTask'>) {
+  const { detail, isLoading, isNotFound, error, refresh } = useTaskDetail(
+    route.params.taskId,
+  );
+  const contentStyle = useContentStyle();
+  if (detail) {
+    return <EditTaskForm task={detail} />;
+  }
+  return (
+    <ScreenContainer>
+      <StackHeader title={t('taskForm.edit.title')} />
+      <ScrollView contentContainerStyle={contentStyle}>
+        {isLoading && <RowGroupSkeleton rowCount={4} />}
+        {isNotFound && (
+          <EmptyState
+            icon="clipboard-off-outline"
+            tone="neutral"
+            title={t('taskForm.edit.notFound')}
+            message={t('errors.not_found')}
+            action={{
+              label: t('taskForm.edit.goBack'),
+              onPress: () => navigation.goBack(),
+            }}
+          />
+        )}
+        {error && !isNotFound && (
+          <LoadErrorState
+            title={t('taskForm.edit.loadFailed')}
+            error={error}
+            onRetry={refresh}
+          />
+        )}
+      </ScrollView>
+    </ScreenContainer>
+  );
+}

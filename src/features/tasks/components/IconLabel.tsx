@@ -1,0 +1,41 @@
+/** A small icon followed by up to two lines of text. */
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName, ThemedText } from '../../../shared/components';
+import type { ColorName, FontWeight } from '../../../shared/theme';
+
+type Props = {
+  icon: IconName;
+  text: string;
+  color?: ColorName;
+  textColor?: ColorName;
+  weight?: FontWeight;
+};
+
+export function IconLabel({
+  icon,
+  text,
+  color = 'secondaryText',
+  textColor = color,
+  weight,
+}: Props) {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} size={17} color={color} />
+      <ThemedText
+        variant="caption"
+        color={textColor}
+        weight={weight}
+        numberOfLines={2}
+        style={styles.text}
+      >
+        {text}
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flex: 1 },
+});

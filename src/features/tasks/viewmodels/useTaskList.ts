@@ -1,0 +1,76 @@
+/** The sorted and filtered tasks of one scope, with their load state. */
+import { useMemo, useState } from 'react';
+
+import type {
+  TaskPriority,
+  TaskStatus,
+  TaskSummary,
+} from '../../../shared/api/types';
+import { useListSync } from '../../../shared/hooks/useListSync';
+import { useProfile } from '../../../shared/store/sessionStore';
+import {
+  isTaskInScope,
+  type ListScope,
+} from '../../../shared/store/taskScopes';
+import { useTaskStore } from '../../../shared/store/taskStore';
+import { compareTasks, isTaskOverdue } from '../../../shared/utils/tasks';
+import { useCurrentMinute } from '../../../shared/utils/useCurrentMinute';
+
+type TaskFilters = {
+  status: TaskStatus | null;
+  priority: TaskPriority | null;
+  assigneeId: string | null;
+};
+
+const NO_FILTERS: TaskFilters = {
+  status: null,
+  priority: null,
+  assigneeId: null,
+};
+
+function matchesFilters(
+  task: TaskSummary,
+  { status, priority, assigneeId }: TaskFilters,
+): boolean {
+  return (
+    (status === null || task.status === status) &&
+    (priority === null || task.priority === priority) &&
+    (assigneeId === null || task.assigneeId === assigneeId)
+  );
+}
+
+export function useTaskList(scope: ListScope) {
+  const userId = useProfile().user.id;
+  const tasksById = useTaskStore(table => table.rowsById);
+  const loadState = useListSync();
+  const now = useCurrentMinute();
+  const [filters, setFilters] = useState(NO_FILTERS);
+
+  const tasks = useMemo(
+    () =>
+      Object.values(tasksById)
+        .filter(task => isTaskInScope(task, scope, userId))
+        .sort(compareTasks),
+    [tasksById, scope, userId],
+  );
+
+  /** Returns null until the first load, so that no false zero is shown. */
+  function countTasks(predicate: (task: TaskSummary) => boolean) {
+    return loadState.hasContent ? tasks.filter(predicate).length : null;
+  }
+
+  return {
+    ...loadState,
+    tasks,
+    filteredTasks: tasks.filter(task => matchesFilters(task, filters)),
+    overdueCount: countTasks(task => isTaskOverdue(task, now)),
+    countTasks,
+    filters,
+    hasFilters: Object.values(filters).some(value => value !== null),
+    updateFilters: (changes: Partial<TaskFilters>) =>
+      setFilters(current => ({ ...current, ...changes })),
+    clearFilters: () => setFilters(NO_FILTERS),
+  };
+}
+
+export type TaskListState = ReturnType<typeof useTaskList>;
