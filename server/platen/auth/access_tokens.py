@@ -19,6 +19,11 @@ class AccessTokenClaims:
     expires_at: datetime
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    secret = settings.secret_key.get_secret_value()
+    return jwt.Key.from_secret(secret, SIGNING_ALGORITHM)
+
+
 def create_access_token(
     settings: Settings,
     auth_subject: str,
@@ -30,17 +35,14 @@ def create_access_token(
         "sid": str(session_id),
         "exp": datetime.now(UTC) + lifetime,
     }
-    return jwt.encode(
-        payload, settings.secret_key.get_secret_value(), SIGNING_ALGORITHM
-    )
+    return jwt.encode(payload, load_signing_key(settings))
 
 
 def decode_access_token(settings: Settings, access_token: str) -> AccessTokenClaims:
     try:
         payload = jwt.decode(
             access_token,
-            settings.secret_key.get_secret_value(),
-            algorithms=[SIGNING_ALGORITHM],
+            load_signing_key(settings),
             options={"require": ["exp", "sid"]},
         )
     except jwt.InvalidTokenError as error:

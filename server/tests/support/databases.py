@@ -24,12 +24,12 @@ def connect_to_maintenance_database() -> psycopg.Connection:
     return psycopg.connect(build_database_url("postgres"), autocommit=True)
 
 
-def run_alembic(database_url: str, *arguments: str) -> None:
-    subprocess.run(
+def run_alembic(database_url: str, *arguments: str) -> str:
+    return subprocess.check_output(
         [sys.executable, "-m", "alembic", *arguments],
         cwd=SERVER_DIRECTORY,
         env={**os.environ, "DATABASE_URL": database_url},
-        check=True,
+        text=True,
     )
 
 
