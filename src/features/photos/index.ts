@@ -1,0 +1,2 @@
+export { TaskPhotos } from './components/TaskPhotos';
+export { resetPhotoStore, usePhotoUploads } from './store/photoStore';

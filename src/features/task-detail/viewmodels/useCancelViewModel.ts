@@ -1,0 +1,19 @@
+/** State and handlers of the Cancel sheet. */
+import { executeTaskCommand } from '../../../shared/services/taskService';
+import { describeClosure } from './taskConflict';
+import { cancelReasonSchema } from './textSchemas';
+import { useOfflineReason } from './useOfflineReason';
+import { type TextSheetProps, useTaskTextForm } from './useTaskTextForm';
+
+export function useCancelViewModel(sheet: TextSheetProps) {
+  const form = useTaskTextForm(sheet, {
+    schema: cancelReasonSchema,
+    conflict: describeClosure(sheet.task, sheet.isNotFound),
+    submitText: text =>
+      executeTaskCommand(sheet.lastKnownTask, {
+        action: 'cancel',
+        reason: text === '' ? null : text,
+      }),
+  });
+  return { form, disabledReason: useOfflineReason() };
+}

@@ -1,0 +1,102 @@
+/** The one-field form that the Note, Complete and Cancel sheets share. */
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm } from 'react-hook-form';
+
+import type { TaskSummary } from '../../../shared/api/types';
+import { type SheetProps, useFormSubmission } from '../../../shared/components';
+import {
+  type DraftKind,
+  enqueueNote,
+  type NoteTask,
+  saveDraft,
+  useDraft,
+} from '../../notes';
+import { noteSchema, type TextSchema } from './textSchemas';
+
+/** A text sheet outlives `task`, so that its text can still become a note. */
+export type TextSheetProps = SheetProps & {
+  lastKnownTask: NoteTask;
+  task: TaskSummary | undefined;
+  isNotFound: boolean;
+  onNoteAdded: () => void;
+};
+
+type Options = {
+  schema: TextSchema;
+  /** Why `submitText` cannot succeed any more. The form then queues a note. */
+  conflict: string | null;
+  submitText: (text: string) => Promise<unknown>;
+  onSubmitted?: () => void;
+  initialText?: string;
+  onTextChange?: (text: string) => void;
+};
+
+export type TaskTextForm = ReturnType<typeof useTaskTextForm>;
+
+export function useTaskTextForm(sheet: TextSheetProps, options: Options) {
+  const { schema, conflict, initialText = '' } = options;
+  const form = useForm({
+    resolver: zodResolver(conflict === null ? schema : noteSchema),
+    defaultValues: { text: initialText },
+  });
+
+  const reportText = useEffectEvent((text: string) =>
+    options.onTextChange?.(text),
+  );
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => reportText(values.text),
+      }),
+    [form],
+  );
+
+  function clearAndClose(): void {
+    form.reset({ text: '' });
+    sheet.onClose();
+  }
+
+  const { submit, isSubmitting, errorMessage } = useFormSubmission(
+    form,
+    async ({ text }) => {
+      if (conflict === null) {
+        await options.submitText(text);
+        options.onSubmitted?.();
+      } else {
+        await enqueueNote(sheet.lastKnownTask, text);
+        sheet.onNoteAdded();
+      }
+      clearAndClose();
+    },
+  );
+
+  return {
+    control: form.control,
+    // The event of the user's own change can arrive before its response.
+    conflict: isSubmitting ? null : conflict,
+    errorMessage,
+    isSubmitting,
+    submit,
+    clearAndClose,
+    close: () => {
+      form.clearErrors();
+      sheet.onClose();
+    },
+  };
+}
+
+/** A text form whose text is saved as a draft on every change. */
+export function useTaskDraftForm(
+  kind: DraftKind,
+  sheet: TextSheetProps,
+  options: Options,
+): TaskTextForm {
+  const draft = useDraft(kind, sheet.lastKnownTask.id);
+  return useTaskTextForm(sheet, {
+    ...options,
+    initialText: draft?.text,
+    onTextChange: text => saveDraft(kind, sheet.lastKnownTask, text),
+  });
+}
