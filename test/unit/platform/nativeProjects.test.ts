@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { parse as parsePlist, type PlistObject } from 'plist';
 
-import { name as appName } from '../../../app.json';
+import { name as appName, version as appVersion } from '../../../app.json';
 import { version } from '../../../package.json';
 import { nativeAuthBrowser } from '../../../src/shared/platform/native/nativeAuthBrowser';
 import { FONT_FAMILIES } from '../../../src/shared/theme';
@@ -86,7 +86,8 @@ it.each([
   expect(readProjectFile(relativePath)).toContain(`"${appName}"`);
 });
 
-it("uses package.json's version in both projects", () => {
+it("uses package.json's version in app.json and both projects", () => {
+  expect(appVersion).toBe(version);
   expect(gradleScript).toContain(`versionName "${version}"`);
   expect(xcodeProject).toContain(`MARKETING_VERSION = ${version};`);
 });
