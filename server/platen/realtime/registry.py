@@ -61,7 +61,7 @@ class SubscriberRegistry:
         self._is_receiving_events.clear()
         self._access_change_count += 1
         for subscriber in chain(*self._subscribers_by_organization.values()):
-            subscriber.close(CloseCode.EVENTS_INTERRUPTED)
+            subscriber.close(CloseCode.TRY_AGAIN_LATER)
 
     def end_session(self, session_id: UUID) -> None:
         self._access_change_count += 1

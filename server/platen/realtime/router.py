@@ -61,7 +61,7 @@ async def _run_subscription(websocket: WebSocket) -> CloseCode:
         return get_close_code(error)
     except CONNECTION_ERRORS as error:
         logger.warning("socket authentication did not complete: %r", error)
-        return CloseCode.EVENTS_INTERRUPTED
+        return CloseCode.TRY_AGAIN_LATER
     try:
         return await _exchange_frames(websocket, subscriber)
     finally:

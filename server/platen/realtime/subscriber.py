@@ -15,7 +15,7 @@ class CloseCode(IntEnum):
 
     NORMAL = 1000
     PROTOCOL_VIOLATION = 1008
-    EVENTS_INTERRUPTED = 1013
+    TRY_AGAIN_LATER = 1013
     UNAUTHENTICATED = 4401
     NOT_AUTHORIZED = 4403
 
@@ -40,7 +40,7 @@ class Subscriber:
         try:
             self.frames.put_nowait(frame)
         except asyncio.QueueFull:
-            self.close(CloseCode.EVENTS_INTERRUPTED)
+            self.close(CloseCode.TRY_AGAIN_LATER)
 
     def close(self, code: CloseCode) -> None:
         if not self.close_code.done():

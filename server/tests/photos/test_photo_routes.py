@@ -9,7 +9,7 @@ from platen.body_limit import MAX_PHOTO_BYTES
 from platen.organizations.models import Feature
 from platen.photos.models import Photo
 from platen.tasks.models import TaskStatus
-from tests.support.images import decode_image, encode_image
+from tests.support.images import decode_image, encode_image, upload_photo
 from tests.support.responses import get_error
 
 INVALID = (422, "validation_failed")
@@ -41,15 +41,6 @@ async def task(factory, printer, lead, technician):
 async def photo_url(task, technician_client):
     response = await upload_photo(technician_client, task, encode_image((960, 640)))
     return f"/tasks/{task.id}/photos/{response.json()['id']}"
-
-
-def upload_photo(client, task, content=None, **fields):
-    content = encode_image() if content is None else content
-    return client.post(
-        f"/tasks/{task.id}/photos",
-        data={"id": str(uuid4()), "version": task.version} | fields,
-        files={"file": ("../photo.jpg", content, "image/jpeg")},
-    )
 
 
 async def test_photo_joins_the_task_without_a_new_version(task, technician_client):

@@ -1,13 +1,13 @@
 """Creating, editing, retiring and deleting printers."""
 
 import asyncio
-from uuid import uuid4
 
 import pytest
 
 from platen.printers import administration
 from platen.tasks.models import TaskStatus
 from tests.support.responses import get_error, get_item_ids
+from tests.support.task_actions import send_new_task
 
 NEW_PRINTER = {"name": "Library Mono 1", "model": "LaserJet M611", "serial": "AB-12"}
 
@@ -167,12 +167,9 @@ async def test_deleted_printer_stays_named_in_history(
 async def test_concurrent_deletion_and_task_creation_do_not_both_succeed(
     printer, admin_client
 ):
-    task = {"title": "Clear jam", "type": "repair", "priority": "high"}
-    task |= {"id": str(uuid4()), "printerId": str(printer.id)}
-
     deletion, creation = await asyncio.gather(
         admin_client.delete(f"/admin/printers/{printer.id}"),
-        admin_client.post("/tasks", json=task),
+        send_new_task(admin_client, printer),
     )
 
     assert (deletion.status_code, creation.status_code) in [(204, 404), (409, 201)]
