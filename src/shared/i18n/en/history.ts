@@ -1,2 +1,41 @@
 /** English text of the history feature. */
-export const history = {} as const;
+export const history = {
+  title: 'History',
+  subtitle: 'Completed and cancelled tasks',
+  closedAt: '{{status}} {{time}}',
+  loadFailed: 'Could not load history',
+  printer: 'Printer',
+  scope: {
+    title: 'Whose tasks',
+    mine: 'Mine',
+    mineDescription: 'Tasks that were assigned to you',
+    everyone: 'Everyone',
+    everyoneDescription: 'The whole team’s tasks',
+  },
+  dates: {
+    title: 'Dates',
+    range: '{{firstDay}} – {{lastDay}}',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    last7Days: 'Last 7 days',
+    last30Days: 'Last 30 days',
+    lastMonth: 'Last month',
+    custom: 'Custom range',
+    customDescription: 'Choose the first and last day',
+    firstDay: 'From',
+    lastDay: 'To',
+    apply: 'Show tasks',
+  },
+  empty: {
+    title: 'No finished tasks yet',
+    mine: 'Your completed and cancelled tasks are kept here.',
+    everyone: 'Your team’s completed and cancelled tasks are kept here.',
+    showEveryone: 'See everyone’s tasks',
+    openMyTasks: 'Go to My Tasks',
+  },
+  nextPage: {
+    load: 'Show older tasks',
+    failed: 'Could not load older tasks',
+    offline: 'Connect to see older tasks',
+  },
+} as const;

@@ -1,0 +1,54 @@
+/** Issues and recent tasks, which load after the printer's row is shown. */
+import {
+  LoadErrorBanner,
+  NoticeBanner,
+  RowGroupSkeleton,
+  SectionHeading,
+} from '../../../shared/components';
+import { t } from '../../../shared/i18n';
+import type { PrinterDetailViewModel } from '../viewmodels/usePrinterDetailViewModel';
+import { OpenIssues } from './OpenIssues';
+import { RecentTasks } from './RecentTasks';
+
+type Props = { viewModel: PrinterDetailViewModel };
+
+export function PrinterActivity({ viewModel }: Props) {
+  const { detail, error } = viewModel;
+  if (detail) {
+    return (
+      <>
+        <OpenIssues detail={detail} viewModel={viewModel} />
+        <RecentTasks
+          tasks={detail.recentTasks}
+          canViewTeamTasks={viewModel.canViewTeamTasks}
+          onOpenTask={viewModel.openTask}
+        />
+      </>
+    );
+  }
+  if (viewModel.isOffline) {
+    return (
+      <NoticeBanner
+        tone="neutral"
+        message={t('printerDetail.offline.activity')}
+      />
+    );
+  }
+  if (error) {
+    return (
+      <LoadErrorBanner
+        title={t('printerDetail.activityLoadFailed')}
+        error={error}
+        onRetry={viewModel.refresh}
+      />
+    );
+  }
+  return (
+    <>
+      <SectionHeading title={t('printerDetail.issues.title')} />
+      <RowGroupSkeleton rowCount={1} />
+      <SectionHeading title={t('printerDetail.tasks.title')} />
+      <RowGroupSkeleton rowCount={3} />
+    </>
+  );
+}

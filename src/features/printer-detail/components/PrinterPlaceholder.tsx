@@ -1,0 +1,36 @@
+/** What the screen shows without a printer: deleted, a failure or loading. */
+import {
+  EmptyState,
+  LoadErrorState,
+  RowGroupSkeleton,
+} from '../../../shared/components';
+import { t } from '../../../shared/i18n';
+import type { PrinterDetailViewModel } from '../viewmodels/usePrinterDetailViewModel';
+
+type Props = { viewModel: PrinterDetailViewModel };
+
+export function PrinterPlaceholder({ viewModel }: Props) {
+  if (viewModel.isNotFound) {
+    return (
+      <EmptyState
+        icon="printer-off-outline"
+        tone="neutral"
+        title={t('printerDetail.deleted.title')}
+        message={t('printerDetail.deleted.message')}
+        action={{
+          label: t('printerDetail.deleted.goBack'),
+          onPress: viewModel.goBack,
+        }}
+      />
+    );
+  }
+  return viewModel.error ? (
+    <LoadErrorState
+      title={t('printerDetail.loadFailed')}
+      error={viewModel.error}
+      onRetry={viewModel.refresh}
+    />
+  ) : (
+    <RowGroupSkeleton />
+  );
+}

@@ -1,0 +1,2 @@
+/** The searchable list of the organization's printers. */
+export { PrintersScreen } from './screens/PrintersScreen';

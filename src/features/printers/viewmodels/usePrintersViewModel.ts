@@ -1,0 +1,58 @@
+/** State and handlers of the Printers tab. */
+import { useCallback, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useListSync } from '../../../shared/hooks/useListSync';
+import { useStackNavigation } from '../../../shared/navigation/useStackNavigation';
+import { usePrinterStore } from '../../../shared/store/printerStore';
+import {
+  useHasPermission,
+  useProfile,
+} from '../../../shared/store/sessionStore';
+import { searchPrinters } from '../../../shared/utils/printers';
+import {
+  createPrinterSorter,
+  formatPrinterCount,
+  groupPrinters,
+} from '../utils/printerList';
+
+export type PrintersViewModel = ReturnType<typeof usePrintersViewModel>;
+
+export function usePrintersViewModel() {
+  const navigation = useStackNavigation();
+  const { organization } = useProfile();
+  const loadState = useListSync();
+  const printersById = usePrinterStore(table => table.rowsById);
+  const [query, setQuery] = useState('');
+  const [sortPrinters] = useState(createPrinterSorter);
+
+  const printers = useMemo(
+    () => sortPrinters(printersById),
+    [printersById, sortPrinters],
+  );
+  const sections = useMemo(
+    () => groupPrinters(searchPrinters(printers, query)),
+    [printers, query],
+  );
+  const countText = useMemo(() => formatPrinterCount(printers), [printers]);
+  const hasPrinters = printers.length > 0;
+
+  return {
+    ...loadState,
+    subtitle: hasPrinters ? countText : organization.name,
+    hasPrinters,
+    sections,
+    query,
+    setQuery,
+    canScan: useHasPermission('scan_printers'),
+    canAddPrinter: useHasPermission('manage_organization'),
+    addPrinter: () => navigation.navigate('AdminPrinterForm'),
+    openPrinter: useCallback(
+      (printerId: string) => {
+        Keyboard.dismiss();
+        navigation.navigate('PrinterDetail', { printerId });
+      },
+      [navigation],
+    ),
+  };
+}

@@ -1,0 +1,2 @@
+/** Reads the serial on a printer's label with the camera. */
+export { ScannerModal } from './components/ScannerModal';
