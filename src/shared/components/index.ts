@@ -19,6 +19,7 @@ export * from './forms/SearchField';
 export * from './forms/SelectField';
 export * from './forms/TextField';
 export * from './forms/useFormSubmission';
+export * from './header/DetailScaffold';
 export * from './header/GradientHeader';
 export * from './header/StackHeader';
 export * from './header/TabHeader';

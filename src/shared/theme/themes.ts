@@ -15,6 +15,8 @@ const fixedColors = {
 
 const fixedValues = {
   headerGradient: 'linear-gradient(135deg, #0F1E35, #1A2E4A, #1E3A5F)',
+  /** Horizontal, so that a header's fixed and scrolling parts always match. */
+  scrollingHeaderGradient: 'linear-gradient(90deg, #0F1E35, #1A2E4A, #1E3A5F)',
   /** Saturated colors for strips, bars and dots. They never carry text. */
   indicators: {
     danger: '#EF4444',
@@ -98,7 +100,7 @@ export const headerTheme: Theme = {
   colors: {
     ...darkTheme.colors,
     surface: 'rgba(255, 255, 255, 0.08)',
-    inset: 'rgba(255, 255, 255, 0.1)',
+    inset: 'rgba(255, 255, 255, 0.09)',
     border: 'rgba(255, 255, 255, 0.14)',
     inputBorder: 'rgba(255, 255, 255, 0.18)',
     text: '#FFFFFF',

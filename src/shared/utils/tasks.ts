@@ -35,12 +35,17 @@ export function isTaskOverdue(
   );
 }
 
-function getDueTime(task: TaskSummary): number {
+type SortFields = Pick<
+  TaskSummary,
+  'priority' | 'dueAt' | 'createdAt' | 'taskNumber'
+>;
+
+function getDueTime(task: SortFields): number {
   return task.dueAt === null ? Number.MAX_SAFE_INTEGER : Date.parse(task.dueAt);
 }
 
 /** Orders by priority, then due date (missing last), then creation time. */
-export function compareTasks(first: TaskSummary, second: TaskSummary): number {
+export function compareTasks(first: SortFields, second: SortFields): number {
   return (
     TASK_PRIORITIES.indexOf(first.priority) -
       TASK_PRIORITIES.indexOf(second.priority) ||

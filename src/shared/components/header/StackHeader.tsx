@@ -1,6 +1,6 @@
 /** The header of a stack screen: back button, title and a trailing action. */
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { t } from '../../i18n';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
@@ -9,12 +9,17 @@ import { IconButton } from '../buttons/IconButton';
 import { ThemedText } from '../primitives/ThemedText';
 import { GradientHeader } from './GradientHeader';
 
-type Props = { title: string; action?: ReactNode; children?: ReactNode };
+type Props = {
+  title: string;
+  action?: ReactNode;
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+};
 
-export function StackHeader({ title, action, children }: Props) {
+export function StackHeader({ title, action, children, style }: Props) {
   const navigation = useStackNavigation();
   return (
-    <GradientHeader>
+    <GradientHeader style={style}>
       <View style={styles.bar}>
         <IconButton
           icon="arrow-left"

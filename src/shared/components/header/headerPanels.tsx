@@ -78,7 +78,7 @@ export function FactsPanel({ facts }: { facts: Fact[] }) {
           <ThemedText
             variant="rowTitle"
             color={isCritical ? 'danger' : 'text'}
-            numberOfLines={2}
+            selectable
           >
             {value}
           </ThemedText>
