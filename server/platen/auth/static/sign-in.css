@@ -71,6 +71,7 @@ h1 {
   font-weight: 700;
   letter-spacing: -0.02em;
   line-height: 1.25;
+  text-wrap: balance;
 }
 
 .tagline {
@@ -221,6 +222,17 @@ input.code {
 .detail {
   border: 1px solid var(--border);
   background: var(--surface);
+}
+
+/* Leaves more room for the keyboard on a small phone. */
+@media (max-height: 700px) {
+  header {
+    padding-block: 12px;
+  }
+
+  main {
+    padding-top: 20px;
+  }
 }
 
 @media (min-width: 600px) {

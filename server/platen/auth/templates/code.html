@@ -6,7 +6,7 @@
 {% block content %}
   <p>If <strong>{{ email }}</strong> has a Platen account, we have sent it a code. The code expires in {{ lifetime_minutes }} minutes.</p>
   {% if is_resend %}
-    <p class="notice" role="status">New code requested. Earlier codes no longer work.</p>
+    <p class="notice" role="status">Use the code in the newest email.</p>
   {% endif %}
   <form method="post" action="/auth/verify?{{ query }}">
     <input type="hidden" name="request_id" value="{{ request_id }}">
