@@ -1,4 +1,5 @@
 /** Gives the app a phone's safe-area insets, and draws the system bars in them. */
+import moment from 'moment';
 import { type PropsWithChildren, useMemo } from 'react';
 import { createPortal } from 'react-dom';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,12 +10,14 @@ import {
 
 import { Icon, ThemedText } from '../../src/shared/components';
 import { lightTheme, SPACE } from '../../src/shared/theme';
+import { useCurrentMinute } from '../../src/shared/utils/useCurrentMinute';
 
 const NOTCHED_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const SMALL_PHONE_INSETS = { top: 24, right: 0, bottom: 16, left: 0 };
 
 export function PhoneScreen({ children }: PropsWithChildren) {
   const { width, height } = useWindowDimensions();
+  const currentMinute = useCurrentMinute();
   const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
   const insets = width >= 360 ? NOTCHED_INSETS : SMALL_PHONE_INSETS;
   return (
@@ -24,7 +27,7 @@ export function PhoneScreen({ children }: PropsWithChildren) {
         <aside aria-hidden>
           <View style={[styles.statusBar, { height: insets.top }]}>
             <ThemedText variant="rowTitle" color="onFill" style={styles.clock}>
-              9:41
+              {moment(currentMinute).format('h:mm')}
             </ThemedText>
             <Icon name="signal" size={15} color="onFill" />
             <Icon name="wifi" size={15} color="onFill" />

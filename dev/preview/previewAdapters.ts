@@ -2,6 +2,7 @@
 import type { PlatformAdapters } from '../../src/shared/platform/platformAdapters';
 import { browserNetworkMonitor } from '../stand-ins/browserNetworkMonitor';
 import { browserStorage } from '../stand-ins/browserStorage';
+import { FailingScannerView } from '../stand-ins/FailingScannerView';
 import { FakePermission } from '../stand-ins/FakePermission';
 import { createFakePushGateway } from '../stand-ins/fakePushGateway';
 import { createSheetPhotoPicker } from '../stand-ins/PhotoPickerSheet';
@@ -14,6 +15,7 @@ export function createPreviewAdapters(
   settings: PreviewSettings,
 ): PlatformAdapters {
   const cameraPermission = new FakePermission(settings.cameraPermission);
+  cameraPermission.requestResult = settings.cameraRequestResult;
   const pushPermission = new FakePermission(settings.pushPermission);
   return {
     authBrowser: popupAuthBrowser,
@@ -32,7 +34,10 @@ export function createPreviewAdapters(
     serialScanner: {
       getPermissionStatus: cameraPermission.getStatus,
       requestPermission: cameraPermission.request,
-      ScannerView: TypedScannerView,
+      ScannerView:
+        settings.cameraState === 'working'
+          ? TypedScannerView
+          : FailingScannerView,
     },
     shareText: text => navigator.clipboard.writeText(text),
   };

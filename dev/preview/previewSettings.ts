@@ -8,6 +8,9 @@ const permissionSchema = z
 export const previewSettingsSchema = z.object({
   apiUrl: z.url().default('http://localhost:8000'),
   cameraPermission: permissionSchema,
+  /** The user's answer when the app requests a `denied` camera permission. */
+  cameraRequestResult: permissionSchema,
+  cameraState: z.enum(['working', 'failing']).default('working'),
   pushPermission: permissionSchema,
   /** Makes the photo picker return this result without opening. */
   photoResult: z

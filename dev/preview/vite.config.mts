@@ -12,7 +12,7 @@ export default defineConfig({
   root: import.meta.dirname,
   appType: 'mpa',
   clearScreen: false,
-  logLevel: 'warn',
+  logLevel: 'error',
   define: { __DEV__: 'true', global: 'globalThis' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

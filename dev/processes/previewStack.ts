@@ -1,21 +1,18 @@
 /** A preview build, its API server and Chromium, isolated from other runs. */
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
-import getPort from 'get-port';
 import { type Browser, chromium } from 'playwright-core';
 import which from 'which';
 
 import { startApiServer } from './apiServer';
-import {
-  type Command,
-  runCommand,
-  type RunningServer,
-  startServer,
-} from './childProcesses';
+import { startPreviewServer } from './previewServer';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_ARGS = [
+  // Software compositing is faster than an emulated GPU.
+  '--disable-gpu',
+  // Phones draw text without hinting or subpixel antialiasing.
+  '--disable-lcd-text',
+  '--font-render-hinting=none',
+];
 
 export type PreviewStack = {
   browser: Browser;
@@ -37,44 +34,14 @@ function findChromium(): string {
   return executablePath;
 }
 
-/** Serves a build, which loads faster than Vite's modules and ignores later edits. */
-async function startPreviewServer(url: URL): Promise<RunningServer> {
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'platen-preview-'));
-
-  function buildCommand(...args: string[]): Command {
-    return {
-      file: 'node_modules/.bin/vite',
-      args: [...args, 'dev/preview', '--outDir', outputDirectory],
-      // React logs its warnings only in development.
-      env: { ...process.env, NODE_ENV: 'development' },
-    };
-  }
-
-  await runCommand(buildCommand('build'));
-  const server = await startServer(
-    buildCommand('preview', '--host', url.hostname, '--port', url.port),
-    url.origin,
-  );
-  return {
-    url: server.url,
-    async stop() {
-      await server.stop();
-      await rm(outputDirectory, { recursive: true });
-    },
-  };
-}
-
 export async function startPreviewStack(options: {
   isSeeded: boolean;
 }): Promise<PreviewStack> {
   const executablePath = findChromium();
-  const previewPort = await getPort({ host: '127.0.0.1' });
-  const preview = await startPreviewServer(
-    new URL(`http://127.0.0.1:${previewPort}`),
-  );
+  const preview = await startPreviewServer();
   const [server, browser] = await Promise.all([
     startApiServer({ ...options, previewUrl: preview.url }),
-    chromium.launch({ executablePath }),
+    chromium.launch({ executablePath, args: CHROMIUM_ARGS }),
   ]);
   return {
     browser,

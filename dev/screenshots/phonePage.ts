@@ -14,7 +14,7 @@ import {
 } from '../fixtures/fixtureUser';
 import type { PreviewSettings } from '../preview/previewSettings';
 import type { PreviewStack } from '../processes/previewStack';
-import { WAIT_TIMEOUT_MS } from '../processes/waitUntil';
+import { WAIT_TIMEOUT_MS, waitUntil } from '../processes/waitUntil';
 import { waitForIdlePage } from './waitForIdlePage';
 
 type Name = string | RegExp;
@@ -22,7 +22,20 @@ type Role = Parameters<Page['getByRole']>[0];
 
 export type PhonePage = Awaited<ReturnType<typeof openPhonePage>>;
 
-function createPageActions(page: Page) {
+/** Runs in the page. Returns true if a scroll view moved. */
+function scrollViewsToEnd(elements: Element[]): boolean {
+  let hasMoved = false;
+  for (const element of elements) {
+    if (getComputedStyle(element).overflowY === 'auto') {
+      const previousOffset = element.scrollTop;
+      element.scrollTop = element.scrollHeight;
+      hasMoved ||= element.scrollTop !== previousOffset;
+    }
+  }
+  return hasMoved;
+}
+
+function createPageActions(page: Page, proxy: FaultProxy) {
   // An open sheet covers the screen, so only its controls can be pressed.
   const topLayer = page.locator('main, [aria-modal=true]').last();
   const selectVisible = (locator: Locator) =>
@@ -38,13 +51,11 @@ function createPageActions(page: Page) {
       selectVisible(topLayer.getByText(text, { exact: true })).click(),
     fillField: (label: Name, text: string) =>
       selectVisible(topLayer.getByLabel(label, { exact: true })).fill(text),
+    // A virtualized list grows as it scrolls, so this repeats until none moves.
     scrollToEnd: () =>
-      topLayer.locator('div').evaluateAll(elements => {
-        for (const element of elements) {
-          if (getComputedStyle(element).overflowY === 'auto') {
-            element.scrollTop = element.scrollHeight;
-          }
-        }
+      waitUntil('the end of the list', async () => {
+        await waitForIdlePage(page, proxy);
+        return !(await topLayer.locator('div').evaluateAll(scrollViewsToEnd));
       }),
   };
 }
@@ -118,7 +129,7 @@ export async function openPhonePage(
   }
 
   return {
-    ...createPageActions(page),
+    ...createPageActions(page, proxy),
     page,
     proxy,
     serverUrl,

@@ -20,7 +20,11 @@ class PhoneWebSocket extends WebSocket {
 
 Object.assign(globalThis, { WebSocket: PhoneWebSocket });
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
-failOnConsole();
+failOnConsole({
+  // react-native-notifier mounts its own empty toast, which uses SafeAreaView.
+  silenceMessage: message =>
+    message.startsWith('SafeAreaView has been deprecated'),
+});
 
 beforeEach(async () => {
   // A real server's responses and events arrive at any time, outside act().

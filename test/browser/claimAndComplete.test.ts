@@ -1,0 +1,71 @@
+/** The preview in Chromium, from the hosted sign-in page to a completed task. */
+import { receiveSignInCode } from '../../dev/fixtures/mailbox';
+import {
+  type PreviewStack,
+  startPreviewStack,
+} from '../../dev/processes/previewStack';
+import { openPhonePage, type PhonePage } from '../../dev/screenshots/phonePage';
+
+let stack: PreviewStack;
+let phone: PhonePage;
+
+beforeAll(async () => {
+  stack = await startPreviewStack({ isSeeded: false });
+});
+beforeEach(async () => {
+  phone = await openPhonePage(stack);
+});
+afterEach(() => phone.close());
+afterAll(() => stack.stop());
+
+async function signInWithMailedCode(email: string) {
+  await phone.openApp();
+  const [popup] = await Promise.all([
+    phone.page.waitForEvent('popup'),
+    phone.pressButton('Sign in with your organization'),
+  ]);
+  await popup.getByRole('link', { name: /code/ }).click();
+  await popup.getByLabel('Work email').fill(email);
+  const code = await receiveSignInCode(stack.serverUrl, email, () =>
+    popup.getByRole('button', { name: 'Send code' }).click(),
+  );
+  await popup.getByLabel('Six-digit code').fill(code);
+  await popup.getByRole('button', { name: 'Sign in' }).click();
+}
+
+it('lets a technician sign in with a mailed code, then take, work and complete a task', async () => {
+  const organization = await phone.createOrganization();
+  const technician = await organization.createUser();
+  const task = await organization.createTask({ title: 'Replace fuser' });
+
+  await signInWithMailedCode(technician.email);
+  await phone.openTab('Available');
+  await phone.pressButton(/^Take/);
+  await phone.openTab('My Tasks');
+  await phone.pressButton(/Replace fuser/);
+  await phone.pressButton('Start');
+  await phone.pressButton('Add note');
+  await phone.fillField('Note', 'The fuser film is torn.');
+  await phone.pressButton('Save note');
+  await phone.pressButton('Pause');
+  await phone.pressButton('Resume');
+  await phone.pressButton('Complete');
+  await phone.fillField('Resolution', 'Fitted a new fuser.');
+  await phone.pressButton('Complete task');
+  await phone.page.getByText('Task completed').waitFor();
+
+  expect(await technician.fetchTask(task)).toMatchObject({
+    status: 'completed',
+    resolution: 'Fitted a new fuser.',
+    notes: [
+      { action: 'create' },
+      { action: 'claim' },
+      { action: 'start' },
+      { text: 'The fuser film is torn.' },
+      { action: 'pause' },
+      { action: 'resume' },
+      { action: 'complete' },
+    ],
+  });
+  expect(phone.consoleErrors).toEqual([]);
+});
