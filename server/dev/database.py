@@ -1,4 +1,4 @@
-"""Creates, migrates and drops a database, for development and tests."""
+"""Creates, migrates and drops the development database."""
 
 import os
 import subprocess

@@ -17,7 +17,7 @@ from platen.auth.schemas import (
     TokenResponse,
 )
 
-token_router = APIRouter(responses={400: {"model": OAuthErrorResponse}})
+token_router = APIRouter(prefix="/auth", responses={400: {"model": OAuthErrorResponse}})
 
 
 @token_router.post("/token", response_model=TokenResponse)
@@ -39,6 +39,6 @@ async def end_session(oauth: OAuth, form: Annotated[LogoutRequest, Form()]) -> R
     return await oauth.call_server(lambda server: server.create_logout_response(form))
 
 
-router = APIRouter(prefix="/auth", tags=["auth"])
+router = APIRouter(tags=["auth"])
 router.include_router(token_router)
 router.include_router(sign_in_router.router)

@@ -23,6 +23,7 @@ HTML_CONTENT = {"text/html": {"schema": {"type": "string"}}}
 
 logger = logging.getLogger(__name__)
 router = APIRouter(
+    prefix="/auth",
     default_response_class=HTMLResponse,
     responses={
         400: {"description": "The page, with an error", "content": HTML_CONTENT},
