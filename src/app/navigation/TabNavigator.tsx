@@ -2,13 +2,16 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { HistoryScreen } from '../../features/history';
 import { PrintersScreen } from '../../features/printers';
-import { AvailableScreen, MyTasksScreen } from '../../features/tasks';
+import {
+  AvailableScreen,
+  MyTasksScreen,
+  useTaskCount,
+} from '../../features/tasks';
 import { TeamScreen } from '../../features/team';
 import { HeaderActionsContext, TabBar } from '../../shared/components';
 import { t } from '../../shared/i18n';
 import type { TabRoutes } from '../../shared/navigation/routes';
 import { useHasPermission } from '../../shared/store/sessionStore';
-import { useTaskStore } from '../../shared/store/taskStore';
 import { HeaderActions } from './HeaderActions';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -18,10 +21,7 @@ const headerActions = <HeaderActions />;
 export function TabNavigator() {
   const canClaimTasks = useHasPermission('claim_tasks');
   const canManageTasks = useHasPermission('manage_tasks');
-  const openTaskCount = useTaskStore(
-    ({ rowsById }) =>
-      Object.values(rowsById).filter(task => task.status === 'open').length,
-  );
+  const openTaskCount = useTaskCount('available');
   return (
     <HeaderActionsContext value={headerActions}>
       <Tab.Navigator

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useHistoryCacheUpdates } from '../../features/history';
 import { useNoteQueueSender } from '../../features/notes';
 import { useNotificationDelivery } from '../../features/notifications';
 import { subscribeToForbiddenResponses } from '../../shared/api/apiClient';
@@ -20,6 +21,7 @@ export function useSessionServices(): void {
   }, [isForeground, hasNetwork]);
 
   useEffect(() => subscribeToForbiddenResponses(() => void synchronize()), []);
+  useHistoryCacheUpdates();
   useNoteQueueSender();
   useNotificationDelivery();
 }

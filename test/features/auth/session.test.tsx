@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+
+import { apiClient } from '../../../src/shared/api/apiClient';
+import { getTokens, saveTokens } from '../../../src/shared/api/tokenStorage';
+import {
+  createTeam,
+  proxy,
+  renderApp,
+  restartApp,
+  waitForSynchronization,
+} from '../../support';
+
+function invalidateAccessToken() {
+  return saveTokens({
+    accessToken: 'invalid',
+    refreshToken: getTokens()?.refreshToken ?? '',
+  });
+}
+
+it('refreshes a rejected access token silently', async () => {
+  const { technician } = await createTeam();
+  await renderApp(technician);
+  await invalidateAccessToken();
+
+  await restartApp();
+  await waitForSynchronization();
+
+  expect(proxy.countRequests('POST /auth/refresh')).toBe(1);
+});
+
+it('shares one refresh between concurrent requests', async () => {
+  const { technician } = await createTeam();
+  await renderApp(technician);
+  await invalidateAccessToken();
+
+  await Promise.all(Array.from({ length: 5 }, () => apiClient.get('/me')));
+
+  expect(proxy.countRequests('POST /auth/refresh')).toBe(1);
+});
+
+it('stays signed in when a refresh response is lost', async () => {
+  const { technician } = await createTeam();
+  await renderApp(technician);
+  await invalidateAccessToken();
+  proxy.dropNextResponse('POST /auth/refresh');
+
+  await restartApp();
+  await waitForSynchronization();
+
+  expect(proxy.countRequests('POST /auth/refresh')).toBe(2);
+});
+
+it('returns to Sign-in when the refresh is rejected', async () => {
+  const { technician } = await createTeam();
+  await renderApp(technician);
+
+  await technician.revokeSessions();
+
+  expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+});
+
+it('shows the not-authorized screen at once when the user is disabled', async () => {
+  const { admin, technician } = await createTeam();
+  await renderApp(technician);
+
+  await admin.api.patch(`/admin/users/${technician.id}`, { active: false });
+
+  expect(
+    await screen.findByText('Your account is not authorized for this app'),
+  ).toBeOnTheScreen();
+});
