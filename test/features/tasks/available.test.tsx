@@ -46,7 +46,7 @@ it('opens the task from the toast after Take', async () => {
   const { task } = await renderAvailableTasks();
   await pressButton('Take Replace fuser');
 
-  await pressButton(/^Added to My Tasks/);
+  fireEvent.press(await screen.findByText('Added to My Tasks'));
 
   expect(await screen.findByText(`Task #${task.taskNumber}`)).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import {
 } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import { useProfile } from '../../../shared/store/sessionStore';
+import { joinDetails } from '../../../shared/utils/text';
 import { WorkloadMeter } from './WorkloadMeter';
 
 type Props = {
@@ -39,7 +40,10 @@ export function MemberRow({
     <ListRow
       role="radio"
       title={member.displayName}
-      subtitle={t('team.members.workload', { count, limit })}
+      subtitle={joinDetails(
+        t('team.members.workload', { count, limit }),
+        t(`enums.role.${member.role}`),
+      )}
       leading={<Avatar name={member.displayName} />}
       trailing={unavailableTag ?? <SelectionMark isChecked={isSelected} />}
       isChecked={isSelected}

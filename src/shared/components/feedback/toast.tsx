@@ -4,6 +4,7 @@ import { Notifier, NotifierRoot } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
+import { t } from '../../i18n';
 import {
   CORNER_RADIUS,
   createThemedStyles,
@@ -62,8 +63,10 @@ function ToastCard({ toast }: { toast: Toast }) {
   return (
     <View
       accessible
-      role={onPress ? 'button' : 'alert'}
+      // The notifier wraps this card in its own button.
+      role="alert"
       aria-label={joinDetails(title, message)}
+      accessibilityHint={onPress && t('common.toastHint')}
       accessibilityActions={onPress && [{ name: 'activate' }]}
       onAccessibilityAction={onPress}
       style={[styles.card, { marginTop: top + SPACE.xs }]}
