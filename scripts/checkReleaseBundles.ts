@@ -12,6 +12,8 @@ const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform ==
 const FORBIDDEN_MODULE_PATTERN =
   /^(dev|scripts|test)\/|node_modules\/(react-native-web|react-dom)\//;
 
+type IndexMap = { sections: { map: { sources: string[] } }[] };
+
 function buildBundle(platform: string, bundlePath: string): void {
   execFileSync(
     'react-native',
@@ -22,6 +24,7 @@ function buildBundle(platform: string, bundlePath: string): void {
       // As in the native builds, which leave minification to Hermes.
       '--minify=false',
       '--entry-file=index.js',
+      `--assets-dest=${OUTPUT_DIRECTORY}`,
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
@@ -33,11 +36,13 @@ function buildBundle(platform: string, bundlePath: string): void {
 }
 
 function checkContent(bundlePath: string): void {
-  // Metro's source map lists every module of the bundle.
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
-    sources: string[];
-  };
-  const modulePaths = sources.map(source => path.relative('.', source));
+  // Metro writes an index map with one section for each module.
+  const { sections } = JSON.parse(
+    readFileSync(`${bundlePath}.map`, 'utf8'),
+  ) as IndexMap;
+  const modulePaths = sections
+    .flatMap(({ map }) => map.sources)
+    .map(source => path.relative('.', source));
   assert(
     modulePaths.includes('src/app/App.tsx'),
     `${bundlePath} lacks the app`,
