@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from platen.body_limit import MAX_PHOTO_BYTES
 from platen.errors import ApiError, ErrorCode
@@ -29,17 +29,20 @@ def process_photo(content: bytes) -> ProcessedPhoto:
     if len(content) > MAX_PHOTO_BYTES:
         raise _build_size_error()
     try:
-        image = _decode_image(content)
+        return _encode_photo(_decode_image(content))
     except Image.DecompressionBombError as error:
         raise _build_size_error() from error
-    # Pillow's decoders raise all three types for malformed data.
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow raises each of these types for malformed data.
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         problem = f"must be a complete image: formats={','.join(ACCEPTED_FORMATS)}"
         raise ApiError(
             ErrorCode.VALIDATION_FAILED,
             f"file {problem}",
             field_errors={"file": problem},
         ) from error
+
+
+def _encode_photo(image: Image.Image) -> ProcessedPhoto:
     thumbnail = image.copy()
     thumbnail.thumbnail(THUMBNAIL_BOUNDS)
     return ProcessedPhoto(
@@ -58,10 +61,14 @@ def _decode_image(content: bytes) -> Image.Image:
         if source.width * source.height > MAX_PIXEL_COUNT:
             raise _build_size_error()
         source.thumbnail(FULL_BOUNDS)
-        upright = ImageOps.exif_transpose(source).convert("RGBA")
+        pixels = source.convert("RGBA")
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
     # A new image inherits no EXIF, XMP or comment, and flattens transparency.
-    image = Image.new("RGB", upright.size, "white")
-    image.paste(upright, mask=upright)
+    image = Image.new("RGB", pixels.size, "white")
+    image.paste(pixels, mask=pixels)
+    # On the source, exif_transpose would re-encode every tag and fail on a bad one.
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(image, in_place=True)
     return image
 
 

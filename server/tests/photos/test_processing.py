@@ -31,6 +31,18 @@ def test_orientation_is_applied_to_the_pixels():
     assert decode_image(photo.contents[PhotoSize.FULL]).size == (40, 60)
 
 
+def test_malformed_exif_tag_does_not_prevent_orientation():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = ROTATED_CLOCKWISE
+    exif[ExifTags.Base.Make] = "Camera"
+    # Relabels the text of Make (0x010F) as XResolution (0x011A), which is a number.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    photo = process_photo(encode_image((60, 40), exif=malformed_exif))
+
+    assert (photo.width, photo.height) == (40, 60)
+
+
 @pytest.mark.parametrize("size", PhotoSize)
 def test_gps_data_and_other_metadata_are_removed(size):
     exif = Image.Exif()
