@@ -4,8 +4,6 @@ import re
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 
-from pydantic.alias_generators import to_snake
-
 from platen.intake.schemas import MAX_CODE_LENGTH, Measurement, Reading, Supply
 from platen.issues import codes
 
@@ -34,16 +32,13 @@ TONER_EMPTY = Condition(codes.TONER_LOW, "Toner empty", is_depleted=True)
 _TONER_TYPE_NAMES = {"toner", "ink", "inkcartridge", "tonercartridge"}
 _TONER_TYPE_NUMBERS = {"3", "5", "6", "21"}
 
+_CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z])")
 _SEVERITY_SUFFIX = re.compile(r"-(report|warning|error)$")
 _CONDITIONS_AT_ANY_SEVERITY = {
     "toner-low": TONER_LOW,
     "toner-empty": TONER_EMPTY,
     "marker-supply-low": TONER_LOW,
     "marker-supply-empty": TONER_EMPTY,
-    "marker-toner-almost-empty": TONER_LOW,
-    "marker-toner-empty": TONER_EMPTY,
-    "marker-ink-almost-empty": TONER_LOW,
-    "marker-ink-empty": TONER_EMPTY,
     "low-toner": TONER_LOW,
     "no-toner": TONER_EMPTY,
     "offline": OFFLINE,
@@ -135,7 +130,7 @@ def _interpret_level(
 
 
 def _interpret_state_reason(raw_reason: str) -> Condition | None:
-    words = re.findall(r"[a-z0-9.]+", to_snake(raw_reason))
+    words = re.findall(r"[a-z0-9.]+", _CAMEL_CASE_BOUNDARY.sub("-", raw_reason).lower())
     reason = "-".join(words)
     keyword = _SEVERITY_SUFFIX.sub("", reason)[:MAX_CODE_LENGTH]
     if "jam" in words or "jammed" in words:

@@ -43,10 +43,10 @@ class IssueReport(IntakeModel):
 
 
 class Measurement(IntakeModel):
-    """A level and a capacity in the same unit. Negative values mean unknown."""
+    """A level and a capacity in the same unit. Null or negative means unknown."""
 
-    level: int | None = None
-    max_capacity: int | None = None
+    level: int | None
+    max_capacity: int | None
 
 
 class Supply(Measurement):

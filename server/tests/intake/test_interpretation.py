@@ -89,6 +89,7 @@ def test_paper_is_the_level_of_the_fullest_known_tray(trays, expected_pct):
         (["media-needed-error"], ["paper_low"]),
         (["door-open-warning"], []),
         (["door-open-error"], ["door-open"]),
+        (["tray2-missing-error"], ["tray2-missing"]),
         (["x" * 200 + "-error"], ["x" * 64]),
         (["", "-error"], []),
         ("media-jam, toner-low", ["paper_jam", "toner_low"]),
