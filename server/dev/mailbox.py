@@ -13,6 +13,12 @@ MAIL_ADAPTER = TypeAdapter(Mail)
 LOGO_DATA_URL = f"data:image/png;base64,{b64encode(LOGO_PNG).decode()}"
 
 
+def embed_logo(mail: Mail) -> Mail:
+    """Replace the reference to the attached logo, which a browser cannot resolve."""
+    html = mail.html.replace(f"cid:{LOGO_CONTENT_ID}", LOGO_DATA_URL)
+    return replace(mail, html=html)
+
+
 class Mailbox:
     """Uses files, so that the API can also list the mail that the worker sent."""
 
@@ -22,10 +28,8 @@ class Mailbox:
 
     async def send(self, mail: Mail) -> None:
         print(f"\nTo: {mail.to}\nSubject: {mail.subject}\n\n{mail.text}\n", flush=True)
-        # A browser cannot resolve the reference to the attached logo.
-        html = mail.html.replace(f"cid:{LOGO_CONTENT_ID}", LOGO_DATA_URL)
         partial_path = self._directory / f"{time.time_ns()}.partial"
-        partial_path.write_bytes(MAIL_ADAPTER.dump_json(replace(mail, html=html)))
+        partial_path.write_bytes(MAIL_ADAPTER.dump_json(embed_logo(mail)))
         partial_path.rename(partial_path.with_suffix(".json"))
 
     def list_mail(self) -> list[Mail]:

@@ -9,13 +9,15 @@ from jinja2 import ChoiceLoader, PackageLoader
 from sqlalchemy import func, update
 
 from dev.accounts import load_sample_accounts
-from dev.mailbox import Mailbox
+from dev.mail_previews import MAIL_PREVIEWS
+from dev.mailbox import Mailbox, embed_logo
 from platen.auth import pages
 from platen.auth.accounts import lock_or_create_account
 from platen.auth.models import Account, AuthSession
 from platen.auth.oauth_runner import OAuth, ValidAuthorizationQuery
 from platen.auth.schemas import EmailAddress, TokenResponse
 from platen.database import DatabaseSession
+from platen.errors import NotFoundError
 from platen.events import SessionEnded, publish_events
 from platen.mail.sender import Mail
 from platen.users.schemas import OrganizationCreate
@@ -56,6 +58,13 @@ def list_mail(request: Request, to: str | None = None) -> dict[str, list[Mail]]:
     mailbox: Mailbox = request.app.state.mail_sender
     mails = mailbox.list_mail()
     return {"items": [mail for mail in mails if to is None or mail.to == to.lower()]}
+
+
+@router.get("/mail/previews/{name}")
+async def preview_mail(name: str) -> Response:
+    if name not in MAIL_PREVIEWS:
+        raise NotFoundError("mail preview", name)
+    return HTMLResponse(embed_logo(MAIL_PREVIEWS[name]).html)
 
 
 @router.post("/tokens")

@@ -12,7 +12,7 @@
     <ol style="margin:0;padding-left:20px">
       <li>Open Platen on your phone.</li>
       <li style="margin-top:8px">Tap <strong>Sign in with your organization</strong>.</li>
-      <li style="margin-top:8px">Enter <strong>{{ to }}</strong>, then the code that we email you.</li>
+      <li style="margin-top:8px">Enter <strong>{{ to | escape | replace("@", "<wbr>@" | safe) }}</strong>, then the code that we email you.</li>
     </ol>
   {% endcall %}
 {% endblock %}
