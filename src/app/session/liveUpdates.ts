@@ -1,5 +1,5 @@
 /** Keeps a socket open, and refetches whatever it missed while closed. */
-import { toApiError } from '../../shared/api/apiError';
+import { type ApiError, toApiError } from '../../shared/api/apiError';
 import { getBackoffDelay } from '../../shared/api/backoff';
 import { runInBackground } from '../../shared/api/runInBackground';
 import { openSocket } from '../../shared/api/socketClient';
@@ -13,6 +13,10 @@ import {
 import { recordHeartbeat, useSyncStore } from '../../shared/store/syncStore';
 import { handleServerEvent } from './serverEvents';
 
+function isServerUnresponsive(error: ApiError | null): boolean {
+  return error?.code === 'timeout' || error?.code === 'service_unavailable';
+}
+
 /**
  * Finds out over HTTP why the socket closed. The request refreshes an expired
  * token, and detects a disabled user or an unreachable server.
@@ -22,7 +26,7 @@ async function probeServer(): Promise<boolean> {
     await fetchProfile();
     return true;
   } catch (error) {
-    if (toApiError(error).code === 'timeout') {
+    if (isServerUnresponsive(toApiError(error))) {
       setServerReachable(false);
     }
     return false;
@@ -44,7 +48,7 @@ export function startLiveUpdates(): () => void {
       tokens &&
       openSocket(tokens.accessToken, {
         onReady: () => runInBackground(handleReady()),
-        onPong: recordHeartbeat,
+        onPong: handlePong,
         onEvent: handleServerEvent,
         onDisconnect: () => runInBackground(reconnectSocket()),
       });
@@ -54,13 +58,22 @@ export function startLiveUpdates(): () => void {
     isReady = true;
     setServerReachable(true);
     await synchronize();
-    if (useSyncStore.getState().error === null) {
-      retryCount = 0;
+    if (isServerUnresponsive(useSyncStore.getState().error)) {
+      await reconnectSocket();
     }
   }
 
+  // Only a connection that lasted until a pong resets the backoff.
+  function handlePong(): void {
+    retryCount = 0;
+    recordHeartbeat();
+  }
+
   async function reconnectSocket(): Promise<void> {
-    closeSocket?.();
+    if (closeSocket === null || isStopped) {
+      return;
+    }
+    closeSocket();
     closeSocket = null;
     // Where HTTP works and sockets do not, each failed attempt polls instead.
     if ((await probeServer()) && !isReady) {
@@ -76,11 +89,7 @@ export function startLiveUpdates(): () => void {
 
   // A failed request shows a dead connection sooner than the heartbeat does.
   const unsubscribe = useConnectionStore.subscribe((state, previousState) => {
-    if (
-      closeSocket &&
-      previousState.isServerReachable &&
-      !state.isServerReachable
-    ) {
+    if (previousState.isServerReachable && !state.isServerReachable) {
       runInBackground(reconnectSocket());
     }
   });

@@ -68,7 +68,7 @@ function recordSuccess(response: AxiosResponse): AxiosResponse {
 }
 
 function recordFailure({ code }: ApiError): void {
-  if (code === 'network' || code === 'service_unavailable') {
+  if (code === 'network') {
     setServerReachable(false);
   } else if (code === 'not_authorized') {
     setSessionStatus('not_authorized');

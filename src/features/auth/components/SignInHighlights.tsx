@@ -32,7 +32,12 @@ export function SignInHighlights() {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.xxl },
+  list: {
+    flexGrow: 1,
+    gap: SPACE.lg,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xxl,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   text: { flex: 1 },
 });

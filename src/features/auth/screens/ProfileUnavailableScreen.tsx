@@ -23,6 +23,7 @@ export function ProfileUnavailableScreen() {
           message={t('auth.profileUnavailableMessage')}
           action={{
             label: t('common.retry'),
+            icon: 'refresh',
             isLoading: isRetrying,
             onPress: retry,
           }}
