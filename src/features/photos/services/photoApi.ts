@@ -1,5 +1,6 @@
 /** Uploads and downloads photo files. */
 import { base64 } from '@scure/base';
+import { toFormData } from 'axios';
 import { debounce } from 'es-toolkit';
 
 import { apiClient } from '../../../shared/api/apiClient';
@@ -22,9 +23,7 @@ export async function postPhoto(
   onProgress: (percent: number) => void,
 ): Promise<void> {
   const body = new FormData();
-  body.append('id', id);
-  body.append('version', String(task.version));
-  body.append('file', uploadPart);
+  toFormData({ id, version: task.version, file: uploadPart }, body);
 
   const controller = new AbortController();
   const abortUpload = (): void => controller.abort();
