@@ -9,15 +9,20 @@ import {
 } from 'react-native-safe-area-context';
 
 import { Icon, ThemedText } from '../../src/shared/components';
+import { useSessionStore } from '../../src/shared/store/sessionStore';
 import { lightTheme, SPACE } from '../../src/shared/theme';
 import { useCurrentMinute } from '../../src/shared/utils/useCurrentMinute';
 
 const NOTCHED_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const SMALL_PHONE_INSETS = { top: 24, right: 0, bottom: 16, left: 0 };
+const STATUSES_WITHOUT_HEADER = ['not_authorized', 'profile_unavailable'];
 
 export function PhoneScreen({ children }: PropsWithChildren) {
   const { width, height } = useWindowDimensions();
   const currentMinute = useCurrentMinute();
+  const statusBarColor = useSessionStore(({ status }) =>
+    STATUSES_WITHOUT_HEADER.includes(status) ? 'text' : 'onFill',
+  );
   const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
   const insets = width >= 360 ? NOTCHED_INSETS : SMALL_PHONE_INSETS;
   return (
@@ -26,12 +31,16 @@ export function PhoneScreen({ children }: PropsWithChildren) {
       {createPortal(
         <aside aria-hidden>
           <View style={[styles.statusBar, { height: insets.top }]}>
-            <ThemedText variant="rowTitle" color="onFill" style={styles.clock}>
+            <ThemedText
+              variant="rowTitle"
+              color={statusBarColor}
+              style={styles.clock}
+            >
               {moment(currentMinute).format('h:mm')}
             </ThemedText>
-            <Icon name="signal" size={15} color="onFill" />
-            <Icon name="wifi" size={15} color="onFill" />
-            <Icon name="battery" size={15} color="onFill" />
+            <Icon name="signal" size={15} color={statusBarColor} />
+            <Icon name="wifi" size={15} color={statusBarColor} />
+            <Icon name="battery" size={15} color={statusBarColor} />
           </View>
           <View style={styles.homeIndicator} />
         </aside>,
