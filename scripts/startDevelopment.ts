@@ -7,7 +7,7 @@ const API_URL = 'http://localhost:8000';
 const PREVIEW_URL = 'http://localhost:5173';
 
 async function printAddresses(): Promise<void> {
-  await Promise.all([API_URL, PREVIEW_URL].map(waitForServer));
+  await Promise.all([`${API_URL}/health`, PREVIEW_URL].map(waitForServer));
   console.log(`
   Platen is running. Ctrl-C stops everything.
 

@@ -26,6 +26,8 @@
           height: min(844px, 100dvh - 48px);
           border: 10px solid #0b0d12;
           border-radius: 52px;
+          outline: 2px solid #0b0d12;
+          outline-offset: -11px;
           box-shadow:
             0 0 0 2px #3b4252,
             0 24px 64px #0f172a59;

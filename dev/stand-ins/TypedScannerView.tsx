@@ -1,12 +1,14 @@
 /** The preview's camera view: a drawn picture, and an input for the label's text. */
 import { Image, StyleSheet, View } from 'react-native';
 
+import { Icon } from '../../src/shared/components';
 import { ThemedTextInput } from '../../src/shared/components/forms/ThemedTextInput';
 import type { ScannerViewProps } from '../../src/shared/platform/serialScanner';
 import {
   CORNER_RADIUS,
   createThemedStyles,
   MIN_TOUCH_SIZE,
+  SPACE,
 } from '../../src/shared/theme';
 import paperJamUrl from '../fixtures/photos/paper-jam.jpg';
 
@@ -20,16 +22,19 @@ export function TypedScannerView({
     <View style={[StyleSheet.absoluteFill, styles.view]}>
       <Image
         source={{ uri: paperJamUrl }}
-        blurRadius={8}
+        blurRadius={24}
         style={[StyleSheet.absoluteFill, !isTorchOn && styles.unlit]}
       />
-      <ThemedTextInput
-        aria-label="Label text"
-        placeholder="Serial, then Enter"
-        editable={isActive}
-        onSubmitEditing={event => onScan(event.nativeEvent.text)}
-        style={styles.input}
-      />
+      <View style={styles.label}>
+        <Icon name="qrcode" size={96} color="text" />
+        <ThemedTextInput
+          aria-label="Label text"
+          placeholder="Serial, then Enter"
+          editable={isActive}
+          onSubmitEditing={event => onScan(event.nativeEvent.text)}
+          style={styles.input}
+        />
+      </View>
     </View>
   );
 }
@@ -42,12 +47,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.mediaBackground,
   },
   unlit: { opacity: 0.6 },
-  input: {
-    position: 'relative',
-    width: 170,
-    height: MIN_TOUCH_SIZE,
-    borderRadius: CORNER_RADIUS.tag,
+  label: {
+    alignItems: 'center',
+    // The scanner screen's viewfinder is above the center.
+    marginBottom: 70,
+    paddingTop: SPACE.md,
+    borderRadius: CORNER_RADIUS.input,
     backgroundColor: colors.surface,
-    textAlign: 'center',
   },
+  input: { width: 156, height: MIN_TOUCH_SIZE, textAlign: 'center' },
 }));
