@@ -1,8 +1,9 @@
 """The engine, and the session dependency that gives each request one transaction."""
 
+import asyncio
 import logging
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 from typing import Annotated
 
 from asyncpg import PostgresError
@@ -18,6 +19,8 @@ from sqlalchemy.ext.asyncio import (
 from platen.errors import ApiError, ErrorCode
 
 POOL_SIZE = 10
+# Requests leave these free, so that events and sockets never queue behind them.
+REALTIME_CONNECTION_COUNT = 2
 # Shorter than the app's request timeout, so that the app receives the 503.
 CONNECTION_TIMEOUT_SECONDS = 10
 CONNECTION_ERRORS = (OSError, PostgresError, exc.DBAPIError, exc.TimeoutError)
@@ -60,11 +63,22 @@ def report_unavailable_database(cause: Exception) -> ApiError:
     return ApiError(ErrorCode.SERVICE_UNAVAILABLE, "database unavailable")
 
 
+def create_connection_semaphore() -> asyncio.Semaphore:
+    """Return the FIFO queue in which requests wait for a pooled connection.
+
+    The pool itself lets new requests overtake waiting ones, which then time out.
+    """
+    return asyncio.Semaphore(POOL_SIZE - REALTIME_CONNECTION_COUNT)
+
+
 async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Commit if the route returns, and roll back if it raises."""
-    session_factory: SessionFactory = request.app.state.session_factory
-    async with session_factory() as session:
+    state = request.app.state
+    async with AsyncExitStack() as stack:
         try:
+            async with asyncio.timeout(CONNECTION_TIMEOUT_SECONDS):
+                await stack.enter_async_context(state.connection_semaphore)
+            session = await stack.enter_async_context(state.session_factory())
             await session.connection()
         except CONNECTION_ERRORS as error:
             raise report_unavailable_database(error) from error

@@ -3,6 +3,7 @@
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic_core import ErrorDetails
 from starlette.exceptions import HTTPException
 
 from platen.errors import STATUS_CODES, ApiError, ErrorCode, ErrorResponse
@@ -36,13 +37,23 @@ async def handle_validation_error(
     request: Request, error: RequestValidationError
 ) -> JSONResponse:
     field_errors = {
-        format_field_path(detail["loc"]): detail["msg"] for detail in error.errors()
+        format_field_path(detail["loc"]): format_field_error(detail)
+        for detail in error.errors()
     }
     message = f"invalid request fields: {', '.join(field_errors)}"
     return await handle_api_error(
         request,
         ApiError(ErrorCode.VALIDATION_FAILED, message, field_errors=field_errors),
     )
+
+
+def format_field_error(detail: ErrorDetails) -> str:
+    if detail["type"] == "json_invalid":
+        return f"invalid JSON at offset {detail['loc'][-1]}: {detail['ctx']['error']}"
+    # FastAPI leaves a body unparsed unless its Content-Type is JSON.
+    if isinstance(detail["input"], bytes):
+        return "Content-Type must be application/json"
+    return detail["msg"]
 
 
 def format_field_path(location: tuple[str | int, ...]) -> str:

@@ -1,5 +1,6 @@
 """The application factory: `uvicorn --factory platen.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -12,7 +13,11 @@ from platen.auth.pages import configure_sign_in_pages
 from platen.auth.router import router as auth_router
 from platen.body_limit import BodyLimitMiddleware
 from platen.config import Settings, load_settings
-from platen.database import create_database_engine, create_session_factory
+from platen.database import (
+    create_connection_semaphore,
+    create_database_engine,
+    create_session_factory,
+)
 from platen.error_handlers import add_error_handlers
 from platen.errors import ErrorResponse
 from platen.intake.router import router as intake_router
@@ -48,6 +53,9 @@ ROUTERS = (
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Start-up objects are never freed. Unfrozen, they would be rescanned by every
+    # full garbage collection that a long list triggers.
+    gc.freeze()
     async with run_realtime(app, app.state.settings):
         yield
     await app.state.engine.dispose()
@@ -87,6 +95,7 @@ def create_app(
     app.state.settings = settings
     app.state.engine = create_database_engine(settings.database_url)
     app.state.session_factory = create_session_factory(app.state.engine)
+    app.state.connection_semaphore = create_connection_semaphore()
     app.state.mail_sender = mail_sender or SmtpMailSender(
         settings.smtp_url, settings.mail_from
     )

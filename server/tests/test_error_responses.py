@@ -31,6 +31,19 @@ async def test_body_that_is_not_a_json_object_is_422(lead_client, content):
     assert get_error(response) == (422, "validation_failed")
 
 
+@pytest.mark.parametrize(
+    ("headers", "expected"),
+    [
+        ({}, "Content-Type must be application/json"),
+        (JSON_HEADERS, "invalid JSON at offset 10: Expecting value"),
+    ],
+)
+async def test_unparsed_body_error_names_its_cause(lead_client, headers, expected):
+    response = await lead_client.post("/tasks", content='{"title": }', headers=headers)
+
+    assert response.json()["fieldErrors"] == {"body": expected}
+
+
 async def test_each_invalid_field_is_reported_by_its_json_name(lead_client):
     response = await lead_client.post("/tasks", json={"title": "Clear the jam"})
 

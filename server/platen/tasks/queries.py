@@ -3,7 +3,7 @@
 from typing import Any, TypeAlias
 from uuid import UUID
 
-from sqlalchemy import Row, ScalarSelect, SQLColumnExpression, bindparam, select, tuple_
+from sqlalchemy import Row, bindparam, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from platen.errors import NotFoundError
@@ -24,13 +24,8 @@ RECENT_TASK_COUNT = 10
 # SQLAlchemy has no static column types for a select of more than ten columns.
 TaskRow: TypeAlias = Row[*tuple[Any, ...]]
 
-
-def select_user_name(user_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str]:
-    return select(User.display_name).where(User.id == user_id).scalar_subquery()
-
-
-# Names are subqueries, which run only for returned rows. As joins, they let the
-# planner scan every printer for a short list.
+# printer_name is a subquery, which runs only for returned rows. As a join, it would
+# let the planner scan every printer for a short list.
 SELECT_TASK_SUMMARIES = select(
     Task.id,
     Task.version,
@@ -43,7 +38,7 @@ SELECT_TASK_SUMMARIES = select(
     Task.printer_id,
     select(Printer.name).where(Printer.id == Task.printer_id).label("printer_name"),
     Task.assignee_id,
-    select_user_name(Task.assignee_id).label("assignee_name"),
+    User.display_name.label("assignee_name"),
     Task.due_at,
     Task.created_by,
     Task.created_at,
@@ -52,7 +47,8 @@ SELECT_TASK_SUMMARIES = select(
     Task.closed_at,
     Task.resolution,
     Task.cancel_reason,
-)
+).outerjoin_from(Task, User, User.id == Task.assignee_id)
+SUMMARY_COLUMN_NAMES = SELECT_TASK_SUMMARIES.selected_columns.keys()
 IN_ORGANIZATION = Task.org_id == bindparam("org_id")
 SELECT_TASK = SELECT_TASK_SUMMARIES.where(IN_ORGANIZATION, Task.id == bindparam("id"))
 SELECT_UNCLOSED = SELECT_TASK_SUMMARIES.where(
@@ -77,9 +73,9 @@ SCOPE_PERMISSIONS = {
 
 
 def build_task_summary(row: TaskRow, actor: Actor) -> TaskSummary:
-    return TaskSummary.model_validate(
-        {**row._asdict(), "allowed_actions": list_allowed_actions(actor, row)}
-    )
+    fields = dict(zip(SUMMARY_COLUMN_NAMES, row, strict=True))
+    fields["allowed_actions"] = list_allowed_actions(actor, row)
+    return TaskSummary.model_validate(fields)
 
 
 async def get_task_row(session: AsyncSession, org_id: UUID, task_id: UUID) -> TaskRow:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import ScalarSelect, SQLColumnExpression, bindparam, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,8 +11,13 @@ from platen.events import TimelineChanged, publish_events
 from platen.locks import lock_task
 from platen.policy import Actor, authorize_task_action, can_view_task
 from platen.tasks.models import NoteKind, Task, TaskAction, TaskNote
-from platen.tasks.queries import select_user_name
 from platen.tasks.schemas import NoteCreate, TimelineEntry
+from platen.users.models import User
+
+
+def select_user_name(user_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str]:
+    return select(User.display_name).where(User.id == user_id).scalar_subquery()
+
 
 SELECT_TIMELINE = (
     select(

@@ -6,37 +6,23 @@ from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import text
 
 from platen.database import POOL_SIZE
 from platen.locks import lock_task, lock_user
 from platen.tasks.models import Task, TaskNote
 from tests.support.responses import format_ids, get_error
 from tests.support.task_actions import send_action, send_assignment, send_new_task
-from tests.support.waiting import wait_until
-
-COUNT_BLOCKED_CONNECTIONS = text(
-    "SELECT count(*) FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
+from tests.support.waiting import wait_for_blocked_connections
 
 
 @pytest.fixture(autouse=True)
 async def open_pool_connections(client):
-    """Otherwise one request would finish while the others were still connecting."""
+    """Keeps one concurrent request from finishing while the others still connect."""
     await asyncio.gather(*(client.get("/health") for _ in range(POOL_SIZE)))
 
 
 async def count_outcomes(requests):
     return Counter(map(get_error, await asyncio.gather(*requests)))
-
-
-async def wait_for_blocked_connections(session_factory, expected_count):
-    async def has_expected_count():
-        async with session_factory() as session:
-            return await session.scalar(COUNT_BLOCKED_CONNECTIONS) == expected_count
-
-    await wait_until(has_expected_count)
 
 
 async def test_one_of_20_simultaneous_claims_wins(
