@@ -44,6 +44,8 @@ function createAppProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each test file loads the whole app, so a worker's heap grows until it restarts.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createAppProject('ios'),
     createAppProject('android'),
