@@ -11,6 +11,7 @@ export const scenarios: Scenarios = {
     scrollToEnd,
     capture,
     disconnectNetwork,
+    reconnectNetwork,
   }) {
     await openApp('dana@northfield.example');
     await openTab('Team');
@@ -26,14 +27,15 @@ export const scenarios: Scenarios = {
     await pressControl('radio', 'Library Mono 1');
     await pressControl('checkbox', /./);
     await capture('issue-linked');
+    await disconnectNetwork();
+    await capture('offline');
+    await reconnectNetwork();
     await pressControl('radio', 'High');
     await pressButton('Tomorrow');
     await pressButton('Assignee');
     await pressControl('radio', 'Jon Berg');
     await scrollToEnd();
     await capture('filled');
-    await disconnectNetwork();
-    await capture('offline');
     await pressButton('Back');
     await capture('discard');
   },

@@ -29,9 +29,17 @@ export const scenarios: Scenarios = {
     await capture('loading');
   },
   async loadError({ openApp, proxy, capture }) {
-    proxy.failRequests('GET /tasks');
+    proxy.failRequests('GET /tasks', 500, 'unexpected');
     await openApp(TECHNICIAN);
     await capture('load-error');
+  },
+  async refreshError({ page, openApp, proxy, capture }) {
+    await openApp(TECHNICIAN);
+    await page.getByText('Clear repeated jam in tray 2').waitFor();
+    proxy.failRequests('GET /tasks', 500, 'unexpected');
+    proxy.socket.disconnect();
+    await page.getByText('Could not refresh').waitFor();
+    await capture('refresh-error');
   },
   async claim({ createOrganization, openApp, pressButton, proxy, capture }) {
     const organization = await createOrganization();

@@ -41,6 +41,13 @@ export const scenarios: Scenarios = {
     await pressButton('Assign to Jon Berg');
     await capture('assign-error');
   },
+  async membersError({ openApp, openTab, pressButton, proxy, capture }) {
+    proxy.failRequests('GET /users');
+    await openApp(LEAD);
+    await openTab('Team');
+    await pressButton(/^Assign /);
+    await capture('members-error');
+  },
   async empty({ createOrganization, openApp, openTab, capture }) {
     await openApp((await createOrganization()).admin);
     await openTab('Team');

@@ -37,6 +37,7 @@ export * from './layout/ScreenContainer';
 export * from './layout/SectionHeading';
 export * from './layout/SurfaceCard';
 export * from './layout/useContentStyle';
+export * from './layout/useIsNarrowLayout';
 export * from './lists/ListRow';
 export * from './lists/OptionRow';
 export * from './lists/RowGroup';

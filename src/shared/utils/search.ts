@@ -3,10 +3,14 @@ import { deburr } from 'es-toolkit';
 
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const SEPARATOR_PATTERN = /[\s-]+/g;
+// Normalization keeps this character, so no match spans two fields.
+const FIELD_SEPARATOR = '\0';
 
 function normalizeText(text: string): string {
   // deburr works character by character, so plain ASCII text skips it.
-  const unaccentedText = NON_ASCII_PATTERN.test(text) ? deburr(text) : text;
+  const unaccentedText = NON_ASCII_PATTERN.test(text)
+    ? deburr(text.normalize('NFD'))
+    : text;
   return unaccentedText
     .toLowerCase()
     .replace(SEPARATOR_PATTERN, '')
@@ -26,9 +30,7 @@ export function createSearchFilter<Item extends object>(
   function getSearchText(item: Item): string {
     let searchText = searchTextCache.get(item);
     if (searchText === undefined) {
-      searchText = getFields(item)
-        .map(field => normalizeText(field ?? ''))
-        .join('\n');
+      searchText = normalizeText(getFields(item).join(FIELD_SEPARATOR));
       searchTextCache.set(item, searchText);
     }
     return searchText;
@@ -36,9 +38,7 @@ export function createSearchFilter<Item extends object>(
 
   return function filterItems(items, query) {
     const phrase = normalizeText(query);
-    if (phrase === '') {
-      return items;
-    }
+    // An empty query matches every item, and fills the cache before typing.
     const matches = items.filter(item => getSearchText(item).includes(phrase));
     if (matches.length > 0) {
       return matches;

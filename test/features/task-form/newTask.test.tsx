@@ -88,7 +88,7 @@ it('sets the due time from a preset', async () => {
   expect(screen.getByText('Tomorrow, 9:00 AM')).toBeOnTheScreen();
 });
 
-it('links a ticked issue and takes an empty title from it', async () => {
+it('links a selected issue and takes an empty title from it', async () => {
   const { issue, fetchCreatedTasks } = await openNewTask();
   await choosePrinter();
   await pressControl('checkbox', 'Fuser error');
@@ -112,7 +112,7 @@ it('deselects the issues when the printer changes', async () => {
   expect(await fetchCreatedTasks()).toMatchObject([{ issueIds: [] }]);
 });
 
-it('can be saved after a ticked issue was dismissed meanwhile', async () => {
+it('can be saved after a selected issue was dismissed meanwhile', async () => {
   const { admin, issue, fetchCreatedTasks } = await openNewTask();
   await choosePrinter();
   await pressControl('checkbox', 'Fuser error');

@@ -38,7 +38,7 @@ it('shows a skeleton and no counts before the first load', async () => {
 
 it('loads the tasks on Retry after the first load failed', async () => {
   const { technician } = await createAssignedTask();
-  const restoreRequests = proxy.failRequests('GET /tasks', 429, 'rate_limited');
+  const restoreRequests = proxy.failRequests('GET /tasks', 500, 'unexpected');
   await launchApp(technician);
   await screen.findByText('Could not load tasks');
   restoreRequests();
@@ -65,7 +65,7 @@ it('fetches a missed task on pull-to-refresh', async () => {
 it('keeps the rows when a refresh fails', async () => {
   const { technician } = await createAssignedTask();
   await renderApp(technician);
-  proxy.failRequests('GET /tasks', 429, 'rate_limited');
+  proxy.failRequests('GET /tasks', 500, 'unexpected');
 
   pullToRefresh();
 
@@ -83,6 +83,8 @@ it.each(['My Tasks', 'Available', 'Team'])(
       title: 'Replace fuser',
       assignee,
     });
+    // A new minute re-renders every row's due time.
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
     await renderApp(lead);
     await openTab(tabName);
     // A render creates new props objects, so their identity detects one.
@@ -91,6 +93,7 @@ it.each(['My Tasks', 'Available', 'Team'])(
     await admin.performTaskAction(task, 'priority', { priority: 'high' });
 
     await screen.findByText('High');
+    clock.mockRestore();
     expect(screen.getByText('Clean rollers').props).toBe(propsBeforeEvent);
   },
 );

@@ -109,6 +109,17 @@ it('does not offer available tasks when selfClaim is false', async () => {
   expect(screen.queryByText('See available tasks')).not.toBeOnTheScreen();
 });
 
+it('leads the admin of an organization without printers to Admin', async () => {
+  const { admin } = await createTeam();
+  await renderApp(admin);
+
+  await pressButton('Set up your organization');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Admin' }),
+  ).toBeOnTheScreen();
+});
+
 it('opens Task Detail from a row', async () => {
   await renderTwoTasks();
 

@@ -89,7 +89,7 @@ it('does not override an assignment made after the member was chosen', async () 
 
 it('loads the members on Retry after a failure', async () => {
   await renderOpenTask();
-  const restoreRequests = proxy.failRequests('GET /users', 429, 'rate_limited');
+  const restoreRequests = proxy.failRequests('GET /users', 500, 'unexpected');
   await pressButton('Assign Replace fuser');
   await screen.findByText('Could not load the team');
   restoreRequests();

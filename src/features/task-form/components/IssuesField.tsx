@@ -49,6 +49,7 @@ export function IssuesField({ form }: Props) {
               key={issue.id}
               issue={issue}
               role="checkbox"
+              maxTitleLines={3}
               isChecked={isChecked}
               trailing={<SelectionMark type="checkbox" isChecked={isChecked} />}
               onPress={() => form.toggleIssue(issue)}

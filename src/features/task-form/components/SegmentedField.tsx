@@ -8,6 +8,7 @@ import {
   PressableArea,
   type SelectOption,
   ThemedText,
+  useIsNarrowLayout,
 } from '../../../shared/components';
 import {
   CORNER_RADIUS,
@@ -54,6 +55,7 @@ function Segment({ option, isSelected, onPress }: SegmentProps) {
   const { label, icon, tone = 'info' } = option;
   const { colors, tints } = useTheme();
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const color = isSelected ? tone : 'secondaryText';
   return (
     <PressableArea
@@ -63,6 +65,7 @@ function Segment({ option, isSelected, onPress }: SegmentProps) {
       onPress={onPress}
       style={[
         styles.segment,
+        !isNarrow && styles.equalWidth,
         isSelected && {
           borderColor: colors[tone],
           backgroundColor: tints[tone],
@@ -79,6 +82,7 @@ function Segment({ option, isSelected, onPress }: SegmentProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   segments: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     minWidth: 64,

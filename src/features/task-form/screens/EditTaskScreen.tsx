@@ -34,17 +34,17 @@ export function EditTaskScreen({
           <EmptyState
             icon="clipboard-off-outline"
             tone="neutral"
-            title={t('taskForm.edit.notFound')}
-            message={t('errors.not_found')}
+            title={t('taskDetail.notFound.title')}
+            message={t('taskDetail.notFound.message')}
             action={{
-              label: t('taskForm.edit.goBack'),
+              label: t('taskDetail.notFound.back'),
               onPress: () => navigation.goBack(),
             }}
           />
         )}
         {error && !isNotFound && (
           <LoadErrorState
-            title={t('taskForm.edit.loadFailed')}
+            title={t('taskDetail.loadFailed')}
             error={error}
             onRetry={refresh}
           />

@@ -1,4 +1,4 @@
-/** A small icon followed by up to two lines of text. */
+/** A small icon followed by text. */
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, ThemedText } from '../../../shared/components';
@@ -10,6 +10,7 @@ type Props = {
   color?: ColorName;
   textColor?: ColorName;
   weight?: FontWeight;
+  numberOfLines?: number;
 };
 
 export function IconLabel({
@@ -18,6 +19,7 @@ export function IconLabel({
   color = 'secondaryText',
   textColor = color,
   weight,
+  numberOfLines,
 }: Props) {
   return (
     <View style={styles.row}>
@@ -26,7 +28,7 @@ export function IconLabel({
         variant="caption"
         color={textColor}
         weight={weight}
-        numberOfLines={2}
+        numberOfLines={numberOfLines}
         style={styles.text}
       >
         {text}

@@ -43,13 +43,14 @@ export const TaskCard = memo(function TaskCard({ task, action }: Props) {
           onAccessibilityAction={openTask}
           style={styles.summary}
         >
-          <View style={styles.row}>
+          <View style={[styles.row, styles.tags]}>
             <PriorityTag priority={task.priority} />
             <ThemedText
               variant="caption"
               color="secondaryText"
               numberOfLines={1}
-              style={styles.fill}
+              maxFontSizeMultiplier={1.4}
+              style={styles.taskNumber}
             >
               {viewModel.numberAndType}
             </ThemedText>
@@ -63,10 +64,15 @@ export const TaskCard = memo(function TaskCard({ task, action }: Props) {
               icon="printer-outline"
               text={viewModel.printerName}
               textColor="text"
+              numberOfLines={2}
               weight="semibold"
             />
             {location ? (
-              <IconLabel icon="map-marker-outline" text={location} />
+              <IconLabel
+                icon="map-marker-outline"
+                text={location}
+                numberOfLines={2}
+              />
             ) : null}
           </View>
         </View>
@@ -100,6 +106,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   strip: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
   summary: { gap: SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  tags: { flexWrap: 'wrap' },
+  taskNumber: { flex: 1, minWidth: 64 },
   fill: { flex: 1 },
   printer: {
     gap: SPACE.xs,

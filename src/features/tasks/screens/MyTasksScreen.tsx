@@ -1,11 +1,11 @@
 /** The home tab: the user's active tasks, most urgent first. */
 import {
-  EmptyState,
   ScreenContainer,
   StatisticsPanel,
   TabHeader,
 } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
+import { MyTasksEmptyState } from '../components/MyTasksEmptyState';
 import { TaskCard } from '../components/TaskCard';
 import {
   PriorityFilterChip,
@@ -16,17 +16,7 @@ import { useMyTasksViewModel } from '../viewmodels/useMyTasksViewModel';
 
 export function MyTasksScreen() {
   const viewModel = useMyTasksViewModel();
-  const { list, availableCount } = viewModel;
-  const nextStep =
-    availableCount > 0
-      ? {
-          message: t('tasks.mine.availableCount', { count: availableCount }),
-          action: {
-            label: t('tasks.mine.seeAvailable'),
-            onPress: viewModel.openAvailableTab,
-          },
-        }
-      : { message: t('tasks.mine.emptyMessage') };
+  const { list } = viewModel;
 
   return (
     <ScreenContainer>
@@ -64,13 +54,7 @@ export function MyTasksScreen() {
             <PriorityFilterChip list={list} />
           </>
         }
-        emptyState={
-          <EmptyState
-            icon="clipboard-check-outline"
-            title={t('tasks.mine.emptyTitle')}
-            {...nextStep}
-          />
-        }
+        emptyState={<MyTasksEmptyState />}
       />
     </ScreenContainer>
   );

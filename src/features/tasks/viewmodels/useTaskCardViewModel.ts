@@ -1,5 +1,6 @@
 /** The text and handler of a task card. */
 import type { TaskSummary } from '../../../shared/api/types';
+import { useIsNarrowLayout } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import { useStackNavigation } from '../../../shared/navigation/useStackNavigation';
 import { usePrinter } from '../../../shared/store/printerStore';
@@ -12,12 +13,13 @@ import { useCurrentMinute } from '../../../shared/utils/useCurrentMinute';
 export function useTaskCardViewModel(task: TaskSummary) {
   const navigation = useStackNavigation();
   const printer = usePrinter(task.printerId);
+  const isNarrow = useIsNarrowLayout();
   const now = useCurrentMinute();
   const printerName = printer?.name ?? task.printerName;
   const location = printer && formatPrinterLocation(printer);
   const numberAndType = joinDetails(
     t('common.taskNumber', { taskNumber: task.taskNumber }),
-    t(`enums.taskType.${task.type}`),
+    !isNarrow && t(`enums.taskType.${task.type}`),
   );
 
   return {

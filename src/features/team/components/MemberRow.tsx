@@ -40,9 +40,10 @@ export function MemberRow({
     <ListRow
       role="radio"
       title={member.displayName}
+      maxTitleLines={2}
       subtitle={joinDetails(
         t('team.members.workload', { count, limit }),
-        t(`enums.role.${member.role}`),
+        !unavailableTag && t(`enums.role.${member.role}`),
       )}
       leading={<Avatar name={member.displayName} />}
       trailing={unavailableTag ?? <SelectionMark isChecked={isSelected} />}

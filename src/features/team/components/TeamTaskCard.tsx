@@ -8,6 +8,7 @@ import {
   Button,
   PressableArea,
   ThemedText,
+  useIsNarrowLayout,
 } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import { MIN_TOUCH_SIZE, SPACE } from '../../../shared/theme';
@@ -25,6 +26,7 @@ export const TeamTaskCard = memo(function TeamTaskCard(props: Props) {
 
 function AssignControl({ task, isOffline, onAssign }: Props) {
   const { title, assigneeName: name } = task;
+  const isNarrow = useIsNarrowLayout();
   const isDisabled = isOffline || !task.allowedActions.includes('assign');
   if (name === null) {
     return (
@@ -52,7 +54,7 @@ function AssignControl({ task, isOffline, onAssign }: Props) {
         numberOfLines={1}
         style={styles.name}
       >
-        {name}
+        {isNarrow ? name.split(' ')[0] : name}
       </ThemedText>
     </PressableArea>
   );

@@ -73,6 +73,7 @@ export function Button({
         <ThemedText
           variant={size === 'regular' ? 'cardTitle' : 'rowTitle'}
           color={color}
+          numberOfLines={2}
           style={styles.label}
         >
           {label}

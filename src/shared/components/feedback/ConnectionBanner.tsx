@@ -5,8 +5,10 @@ import { t } from '../../i18n';
 import { useIsOffline } from '../../store/connectionStore';
 import { useSyncStore } from '../../store/syncStore';
 import { SCREEN_MARGIN, SPACE } from '../../theme';
+import { joinDetails } from '../../utils/text';
 import { formatTimestamp } from '../../utils/time';
 import { useCurrentMinute } from '../../utils/useCurrentMinute';
+import { useIsNarrowLayout } from '../layout/useIsNarrowLayout';
 import { LoadErrorBanner } from './LoadError';
 import { NoticeBanner } from './NoticeBanner';
 
@@ -37,15 +39,15 @@ export function ConnectionBanner({ offlineMessage, error, onRetry }: Props) {
 function OfflineBanner({ message }: { message?: string }) {
   const now = useCurrentMinute();
   const lastSyncedAt = useSyncStore(state => state.lastSyncedAt);
+  const isNarrow = useIsNarrowLayout();
+  const time = lastSyncedAt ? formatTimestamp(lastSyncedAt, now) : undefined;
   return (
     <NoticeBanner
       tone="warning"
       icon="cloud-off-outline"
       title={t('common.offlineBanner')}
-      message={message}
-      trailingText={
-        lastSyncedAt ? formatTimestamp(lastSyncedAt, now) : undefined
-      }
+      message={isNarrow ? joinDetails(time, message) : message}
+      trailingText={isNarrow ? undefined : time}
     />
   );
 }

@@ -36,7 +36,7 @@ export function EmptyState({ icon, title, message, tone, action }: Props) {
           {message}
         </ThemedText>
       </View>
-      {action && <Button {...action} />}
+      {action && <Button style={styles.action} {...action} />}
     </View>
   );
 }
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     padding: SPACE.lg,
   },
   text: { width: '100%', maxWidth: 310, gap: 6 },
+  action: { minWidth: 140, paddingHorizontal: SPACE.xl },
   centered: { textAlign: 'center' },
 });

@@ -1,11 +1,12 @@
 /** The frame of every form screen: header, fields and a fixed submit bar. */
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
 import { useIsOffline } from '../../store/connectionStore';
 import { SCREEN_MARGIN, SPACE } from '../../theme';
 import { Button } from '../buttons/Button';
+import { ConnectionBanner } from '../feedback/ConnectionBanner';
 import { DisabledReason } from '../feedback/DisabledReason';
 import { NoticeBanner } from '../feedback/NoticeBanner';
 import { StackHeader } from '../header/StackHeader';
@@ -39,11 +40,9 @@ export function FormScaffold({
     <ScreenContainer>
       <KeyboardAvoidingArea>
         <StackHeader title={title} action={headerAction} />
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.fields}
-        >
-          {children}
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <ConnectionBanner />
+          <View style={styles.fields}>{children}</View>
         </ScrollView>
         <BottomBar disabledReason={isOffline ? offlineReason : null}>
           {errorMessage ? (

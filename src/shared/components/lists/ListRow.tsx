@@ -17,6 +17,7 @@ type Props = {
   subtitle?: string | null;
   titleColor?: ColorName;
   titleWeight?: FontWeight;
+  maxTitleLines?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Content under the subtitle. */
@@ -34,6 +35,7 @@ export function ListRow({
   subtitle,
   titleColor = 'text',
   titleWeight,
+  maxTitleLines,
   leading,
   trailing,
   children,
@@ -52,6 +54,7 @@ export function ListRow({
           variant="rowTitle"
           color={isDisabled ? 'secondaryText' : titleColor}
           weight={titleWeight}
+          numberOfLines={maxTitleLines}
         >
           {title}
         </ThemedText>

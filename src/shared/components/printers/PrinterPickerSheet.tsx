@@ -5,7 +5,7 @@ import type { PrinterSummary } from '../../api/types';
 import { t } from '../../i18n';
 import { usePrinterStore } from '../../store/printerStore';
 import { formatPrinterLocation, searchPrinters } from '../../utils/printers';
-import { compareNames, joinDetails } from '../../utils/text';
+import { compareNames } from '../../utils/text';
 import { SelectionMark } from '../indicators/SelectionMark';
 import { ListRow } from '../lists/ListRow';
 import { PickerSheet } from '../sheets/PickerSheet';
@@ -49,7 +49,8 @@ export function PrinterPickerSheet({
         <ListRow
           role="radio"
           title={printer.name}
-          subtitle={joinDetails(formatPrinterLocation(printer), printer.serial)}
+          subtitle={formatPrinterLocation(printer)}
+          maxTitleLines={2}
           isChecked={printer.id === selectedId}
           leading={<PrinterTile status={printer.status} />}
           trailing={<SelectionMark isChecked={printer.id === selectedId} />}

@@ -97,5 +97,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: CORNER_RADIUS.sheet,
     borderTopRightRadius: CORNER_RADIUS.sheet,
     backgroundColor: colors.surface,
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
 }));

@@ -11,9 +11,6 @@ export const taskForm = {
     numberedTitle: 'Edit task #{{taskNumber}}',
     submit: 'Save changes',
     done: 'Changes saved',
-    loadFailed: 'Could not load this task',
-    notFound: 'Task not available',
-    goBack: 'Go back',
   },
   printer: {
     label: 'Printer',
@@ -22,7 +19,7 @@ export const taskForm = {
   },
   issues: {
     label: 'Linked issues',
-    hint: 'Completing the task resolves the ticked issues.',
+    hint: 'Completing the task resolves the selected issues.',
     loadFailed: 'Could not load this printer’s issues',
   },
   title: {

@@ -15,6 +15,10 @@ export const tasks = {
     availableCount_one: '{{count}} task is available to take.',
     availableCount_other: '{{count}} tasks are available to take.',
     seeAvailable: 'See available tasks',
+    seeTeam: 'See the team’s tasks',
+    seePrinters: 'Check the printers',
+    setUp: 'Set up your organization',
+    setUpMessage: 'Add your kiosks, printers and people to get started.',
   },
   available: {
     title: 'Available Tasks',
