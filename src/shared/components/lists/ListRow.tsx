@@ -18,6 +18,7 @@ type Props = {
   titleColor?: ColorName;
   titleWeight?: FontWeight;
   maxTitleLines?: number;
+  maxSubtitleLines?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Content under the subtitle. */
@@ -36,6 +37,7 @@ export function ListRow({
   titleColor = 'text',
   titleWeight,
   maxTitleLines,
+  maxSubtitleLines,
   leading,
   trailing,
   children,
@@ -59,7 +61,11 @@ export function ListRow({
           {title}
         </ThemedText>
         {subtitle ? (
-          <ThemedText variant="caption" color="secondaryText">
+          <ThemedText
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={maxSubtitleLines}
+          >
             {subtitle}
           </ThemedText>
         ) : null}

@@ -51,6 +51,7 @@ export function PrinterPickerSheet({
           title={printer.name}
           subtitle={formatPrinterLocation(printer)}
           maxTitleLines={2}
+          maxSubtitleLines={2}
           isChecked={printer.id === selectedId}
           leading={<PrinterTile status={printer.status} />}
           trailing={<SelectionMark isChecked={printer.id === selectedId} />}
