@@ -1,6 +1,7 @@
 /** Opens a user's stored data, and cleans up when their session ends. */
 import { useEffect, useState } from 'react';
 
+import { adminCache } from '../../features/admin';
 import { historyCache } from '../../features/history';
 import { draftStorage, noteQueueStorage } from '../../features/notes';
 import { notificationCache } from '../../features/notifications';
@@ -20,6 +21,7 @@ const CACHES = [
   syncCache,
   historyCache,
   notificationCache,
+  adminCache,
 ];
 const STORAGES = [...CACHES, noteQueueStorage, draftStorage];
 

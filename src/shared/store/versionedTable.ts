@@ -2,6 +2,8 @@
  * The merge rule for responses and events: an older version is ignored, an
  * equal one replaces, and a removal leaves a tombstone.
  */
+import { isEqual } from 'es-toolkit';
+
 export type VersionedRow = { id: string; version: number };
 
 export type VersionedTable<Row extends VersionedRow, Detail> = {
@@ -30,7 +32,11 @@ export function mergeRows<Row extends VersionedRow, Detail>(
 ): VersionedTable<Row, Detail> {
   const nextTable = { ...table, rowsById: { ...table.rowsById } };
   for (const row of rows) {
-    if (!isOutdated(nextTable, row)) {
+    // An unchanged row keeps its identity, so its component does not render.
+    if (
+      !isOutdated(nextTable, row) &&
+      !isEqual(nextTable.rowsById[row.id], row)
+    ) {
       nextTable.rowsById[row.id] = row;
     }
   }

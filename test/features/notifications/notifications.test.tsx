@@ -81,7 +81,9 @@ it('opens the task from the toast of a new notification', async () => {
     priority: 'urgent',
   });
 
-  await pressButton(/Urgent: Replace fuser/);
+  fireEvent.press(
+    await screen.findByRole('alert', { name: /Urgent: Replace fuser/ }),
+  );
 
   expect(await screen.findByText(`Task #${task.taskNumber}`)).toBeOnTheScreen();
 });

@@ -22,6 +22,10 @@ it.each([
   },
 );
 
+it('keeps the identity of an unchanged row', () => {
+  expect(mergeRows(TABLE, [{ ...STORED_ROW }]).rowsById.a).toBe(STORED_ROW);
+});
+
 it('ignores the detail of an older version', () => {
   const table = mergeDetail(
     TABLE,
