@@ -28,6 +28,12 @@ export const scenarios: Scenarios = {
     await page.getByText('Photo not uploaded').waitFor();
     await scrollToPhotos(context);
     await capture('upload-failed');
+    await pressButton('Discard this photo');
+    await capture('upload-discard');
+    await pressButton('Keep it');
+    await pressButton('Complete');
+    await capture('upload-failed-complete');
+    await pressButton('Not yet');
     restore();
     const release = proxy.holdRequests(UPLOAD_ROUTE);
     await pressButton('Retry upload');
@@ -54,7 +60,7 @@ export const scenarios: Scenarios = {
     await capture('viewer-zoomed');
     await pressButton('Close photo');
     proxy.failRequests('GET /tasks/:id/photos/:photoId', 429, 'rate_limited');
-    await pressButton('Photo 1 of 20');
+    await pressButton('Photo 12 of 20');
     await capture('viewer-error');
   },
 

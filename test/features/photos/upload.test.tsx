@@ -84,6 +84,7 @@ it('discards a file that the server refuses as an image', async () => {
   await addPhoto();
   await screen.findByText('This file cannot be read as a photo.');
 
+  await pressButton('Discard this photo');
   await pressButton('Discard photo');
 
   expect(screen.queryByText('Photo not uploaded')).not.toBeOnTheScreen();
@@ -99,7 +100,7 @@ it('reports an upload that fails after the user has left the task', async () => 
   disconnectNetwork();
 
   expect(
-    await screen.findByRole('button', { name: /^Photo not uploaded/ }),
+    await screen.findByRole('alert', { name: /^Photo not uploaded/ }),
   ).toBeOnTheScreen();
 });
 

@@ -10,14 +10,14 @@ async function renderTaskWithPhoto() {
   const { lead, task } = context;
   const photo = await lead.addPhoto(task);
   await screen.findByRole('button', { name: 'Photo 1 of 1', busy: false });
-  const { data } = await lead.api.get<Buffer>(
+  const { data } = await lead.api.get<ArrayBuffer>(
     `/tasks/${task.id}/photos/${photo.id}`,
     { responseType: 'arraybuffer' },
   );
   return {
     ...context,
     fullSizeSource: {
-      uri: `data:image/jpeg;base64,${data.toString('base64')}`,
+      uri: `data:image/jpeg;base64,${Buffer.from(data).toString('base64')}`,
     },
   };
 }

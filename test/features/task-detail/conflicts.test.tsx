@@ -164,3 +164,13 @@ it('deletes the draft on Discard', async () => {
   ).not.toBeOnTheScreen();
   expect(proxy.countRequests('POST /tasks/:id/notes')).toBe(0);
 });
+
+it('closes an empty sheet when the task is cancelled', async () => {
+  const { lead, task } = await renderTaskDetail();
+  await pressButton('Add note');
+  const field = await screen.findByLabelText('Note');
+
+  await lead.performTaskAction(task, 'cancel');
+
+  await waitFor(() => expect(field).not.toBeOnTheScreen());
+});

@@ -145,3 +145,17 @@ it('says that cancelling reopens the linked issue', async () => {
     await screen.findByText(/Its linked issue goes back to open/),
   ).toBeOnTheScreen();
 });
+
+it('closes the Cancel sheet when the response was lost after the server committed', async () => {
+  await renderTaskDetail({ viewer: 'lead' });
+  await chooseMenuAction('Cancel task');
+  await fillField('Reason', 'Printer was replaced.');
+  proxy.dropNextResponse('POST /tasks/:id/cancel');
+
+  await pressButton('Cancel task');
+
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Reason')).not.toBeOnTheScreen(),
+  );
+  expect(screen.getByText('Printer was replaced.')).toBeOnTheScreen();
+});

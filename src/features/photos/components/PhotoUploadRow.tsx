@@ -2,7 +2,13 @@
 import { Image, View } from 'react-native';
 
 import type { ApiError } from '../../../shared/api/apiError';
-import { ButtonRow, ListRow, ThemedText } from '../../../shared/components';
+import {
+  ButtonRow,
+  ConfirmationSheet,
+  ListRow,
+  ThemedText,
+  useSheet,
+} from '../../../shared/components';
 import { getErrorMessage, t } from '../../../shared/i18n';
 import {
   CARD_PADDING,
@@ -40,6 +46,7 @@ export function PhotoUploadRow({
   onDiscard,
 }: Props) {
   const styles = useStyles();
+  const confirmation = useSheet();
   const { previewUri, percent, error } = upload;
   const preview = <Image source={{ uri: previewUri }} style={styles.preview} />;
 
@@ -64,7 +71,7 @@ export function PhotoUploadRow({
             label: t('photos.upload.discard'),
             accessibilityLabel: t('photos.upload.discardLabel'),
             size: 'compact',
-            onPress: onDiscard,
+            onPress: confirmation.open,
           }}
           primary={{
             label: t('common.retry'),
@@ -77,6 +84,15 @@ export function PhotoUploadRow({
           }}
         />
       </View>
+      <ConfirmationSheet
+        isVisible={confirmation.isVisible}
+        onClose={confirmation.close}
+        title={t('photos.upload.discardTitle')}
+        message={t('photos.upload.discardMessage')}
+        confirmLabel={t('photos.upload.discardConfirm')}
+        cancelLabel={t('photos.upload.discardCancel')}
+        onConfirm={onDiscard}
+      />
     </>
   );
 }

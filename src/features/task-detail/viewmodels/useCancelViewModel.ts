@@ -9,6 +9,7 @@ export function useCancelViewModel(sheet: TextSheetProps) {
   const form = useTaskTextForm(sheet, {
     schema: cancelReasonSchema,
     conflict: describeClosure(sheet.task, sheet.isNotFound),
+    acceptedText: sheet.task?.cancelReason,
     submitText: text =>
       executeTaskCommand(sheet.lastKnownTask, {
         action: 'cancel',

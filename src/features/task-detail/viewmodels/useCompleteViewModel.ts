@@ -1,11 +1,8 @@
 /** State and handlers of the Complete sheet. */
-import { useEffect, useEffectEvent } from 'react';
-
 import { t } from '../../../shared/i18n';
 import { executeTaskCommand } from '../../../shared/services/taskService';
 import { useIsOffline } from '../../../shared/store/connectionStore';
 import { useProfile } from '../../../shared/store/sessionStore';
-import { useDraft } from '../../notes';
 import { usePhotoUploads } from '../../photos';
 import { describeClosure, describeReassignment } from './taskConflict';
 import { resolutionSchema } from './textSchemas';
@@ -16,7 +13,6 @@ export function useCompleteViewModel(sheet: TextSheetProps) {
   const { task, lastKnownTask } = sheet;
   const { user } = useProfile();
   const isOffline = useIsOffline();
-  const draft = useDraft('resolution', lastKnownTask.id);
   const leaveTask = useLeaveTask(lastKnownTask, t('taskDetail.complete.done'));
 
   const form = useTaskDraftForm('resolution', sheet, {
@@ -24,27 +20,11 @@ export function useCompleteViewModel(sheet: TextSheetProps) {
     conflict:
       describeClosure(task, sheet.isNotFound) ??
       describeReassignment(task, user.id),
+    acceptedText: task?.resolution,
     submitText: resolution =>
       executeTaskCommand(lastKnownTask, { action: 'complete', resolution }),
     onSubmitted: leaveTask,
   });
-
-  // After a lost response, an event or a refetch shows that the request succeeded.
-  const isDraftAccepted =
-    !form.isSubmitting &&
-    draft !== undefined &&
-    task?.resolution === draft.text.trim();
-  const finishCompletion = useEffectEvent(() => {
-    form.clearAndClose();
-    if (sheet.isVisible) {
-      leaveTask();
-    }
-  });
-  useEffect(() => {
-    if (isDraftAccepted) {
-      finishCompletion();
-    }
-  }, [isDraftAccepted]);
 
   // A closed task accepts no photos, so completing it would lose these.
   const uploads = usePhotoUploads(lastKnownTask.id);

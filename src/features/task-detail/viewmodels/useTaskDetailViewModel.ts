@@ -3,7 +3,10 @@ import { useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import type { TaskSummary } from '../../../shared/api/types';
-import type { DetailScaffoldHandle } from '../../../shared/components';
+import {
+  type DetailScaffoldHandle,
+  waitForSheetDismissal,
+} from '../../../shared/components';
 import { useTaskDetail } from '../../../shared/hooks/useStoredDetail';
 import { useStackNavigation } from '../../../shared/navigation/useStackNavigation';
 import { type NoteTask, useDraft } from '../../notes';
@@ -40,6 +43,12 @@ export function useTaskDetailViewModel(taskId: string) {
     setActiveSheet(null);
   }
 
+  async function scrollToTimeline(): Promise<void> {
+    // The timeline moves up as the sheet closes and its draft row disappears.
+    await waitForSheetDismissal();
+    scaffoldRef.current?.scrollToContent(timelineOffsetY.current);
+  }
+
   return {
     ...storedDetail,
     task,
@@ -61,7 +70,6 @@ export function useTaskDetailViewModel(taskId: string) {
     recordTimelineLayout: (event: LayoutChangeEvent) => {
       timelineOffsetY.current = event.nativeEvent.layout.y;
     },
-    scrollToTimeline: () =>
-      scaffoldRef.current?.scrollToContent(timelineOffsetY.current),
+    scrollToTimeline: () => void scrollToTimeline(),
   };
 }

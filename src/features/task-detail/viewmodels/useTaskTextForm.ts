@@ -1,7 +1,7 @@
 /** The one-field form that the Note, Complete and Cancel sheets share. */
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import type { TaskSummary } from '../../../shared/api/types';
 import { type SheetProps, useFormSubmission } from '../../../shared/components';
@@ -26,6 +26,8 @@ type Options = {
   schema: TextSchema;
   /** Why `submitText` cannot succeed any more. The form then queues a note. */
   conflict: string | null;
+  /** The text that the task holds once `submitText` has succeeded. */
+  acceptedText?: string | null;
   submitText: (text: string) => Promise<unknown>;
   onSubmitted?: () => void;
   initialText?: string;
@@ -35,7 +37,7 @@ type Options = {
 export type TaskTextForm = ReturnType<typeof useTaskTextForm>;
 
 export function useTaskTextForm(sheet: TextSheetProps, options: Options) {
-  const { schema, conflict, initialText = '' } = options;
+  const { schema, conflict, acceptedText, initialText = '' } = options;
   const form = useForm({
     resolver: zodResolver(conflict === null ? schema : noteSchema),
     defaultValues: { text: initialText },
@@ -72,10 +74,26 @@ export function useTaskTextForm(sheet: TextSheetProps, options: Options) {
     },
   );
 
+  // The event of the user's own change can arrive before its response, or the
+  // response can be lost. Neither is a conflict, and empty text needs no offer.
+  const typedText = useWatch({ control: form.control, name: 'text' }).trim();
+  const hasTaskChanged = conflict !== null && !isSubmitting;
+  const hasUnsentText = typedText !== '' && typedText !== acceptedText;
+  const finishForm = useEffectEvent(() => {
+    if (typedText === acceptedText && sheet.isVisible) {
+      options.onSubmitted?.();
+    }
+    clearAndClose();
+  });
+  useEffect(() => {
+    if (hasTaskChanged && !hasUnsentText) {
+      finishForm();
+    }
+  }, [hasTaskChanged, hasUnsentText]);
+
   return {
     control: form.control,
-    // The event of the user's own change can arrive before its response.
-    conflict: isSubmitting ? null : conflict,
+    conflict: hasTaskChanged && hasUnsentText ? conflict : null,
     errorMessage,
     isSubmitting,
     submit,
@@ -97,6 +115,6 @@ export function useTaskDraftForm(
   return useTaskTextForm(sheet, {
     ...options,
     initialText: draft?.text,
-    onTextChange: text => saveDraft(kind, sheet.lastKnownTask, text),
+    onTextChange: text => saveDraft(kind, sheet.lastKnownTask, text.trim()),
   });
 }

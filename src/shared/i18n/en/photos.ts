@@ -2,7 +2,7 @@
 export const photos = {
   title: 'Photos',
   add: 'Add photo',
-  addHint: 'Show the fault or the finished work',
+  addHint: 'Show the fault or the fix',
   offline: 'Connect to add photos',
   limit: 'A task holds up to {{max}} photos',
   label: 'Photo {{number}} of {{total}}',
@@ -36,7 +36,12 @@ export const photos = {
     failed: 'Photo not uploaded',
     retry: 'Retry upload',
     discard: 'Discard',
-    discardLabel: 'Discard photo',
+    discardLabel: 'Discard this photo',
+    discardTitle: 'Discard this photo?',
+    discardMessage:
+      'It is not added to the task. A photo taken in Platen has no other copy.',
+    discardConfirm: 'Discard photo',
+    discardCancel: 'Keep it',
     tooLarge: 'This photo is too large. Choose a smaller one.',
     notAnImage: 'This file cannot be read as a photo.',
   },

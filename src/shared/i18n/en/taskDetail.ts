@@ -56,9 +56,9 @@ export const taskDetail = {
   actionDescriptions: {
     assign: 'Give it to someone else',
     priority: 'Move it up or down the list',
-    edit: 'Title, description, due date and issues',
+    edit: 'Details, due date and issues',
     release: 'Return it to the pool',
-    cancel: 'Close it without the work being done',
+    cancel: 'Close it without doing it',
   },
   offline: {
     claim: 'Connect to take this task',
@@ -89,7 +89,7 @@ export const taskDetail = {
     failedPhotos_other:
       '{{count}} photos were not uploaded, and cannot be added once the task is completed.',
     uploading: 'Wait for your photos to finish uploading',
-    offline: 'Your draft is saved. Connect to complete this task.',
+    offline: 'Your draft is saved. Connect to complete.',
     done: 'Task completed',
   },
   release: {
@@ -115,15 +115,15 @@ export const taskDetail = {
     note: 'Note draft',
     resolution: 'Resolution draft',
     startResolution: 'Draft the resolution',
-    startResolutionHint: 'Write it now, and complete once you reconnect',
+    startResolutionHint: 'Complete when you reconnect',
   },
   conflict: {
+    title: 'Keep what you wrote?',
     hidden: 'It is no longer available to you.',
     completed: 'It was completed.',
     cancelled: 'It was cancelled.',
     reassigned: 'It now belongs to {{name}}.',
     released: 'It was returned to the pool.',
-    offer: '{{reason}} You can keep what you wrote as a note.',
     keep: 'Keep as note',
     discard: 'Discard',
   },

@@ -54,6 +54,7 @@ export function TaskTextSheet({
     <ButtonRow
       secondary={{
         label: t('taskDetail.conflict.discard'),
+        variant: 'dangerTonal',
         onPress: form.clearAndClose,
       }}
       primary={{ label: t('taskDetail.conflict.keep'), onPress: form.submit }}
@@ -74,7 +75,7 @@ export function TaskTextSheet({
     <BottomSheet
       isVisible={sheet.isVisible}
       onClose={form.close}
-      title={title}
+      title={hasConflict ? t('taskDetail.conflict.title') : title}
       subtitle={formatTaskReference(sheet.lastKnownTask)}
       errorMessage={hasConflict ? null : form.errorMessage}
       disabledReason={hasConflict ? null : disabledReason}
@@ -84,7 +85,7 @@ export function TaskTextSheet({
         <NoticeBanner
           tone="danger"
           title={t('errors.version_conflict')}
-          message={t('taskDetail.conflict.offer', { reason: conflict })}
+          message={conflict}
         />
       ) : (
         introduction
