@@ -35,6 +35,8 @@ from platen.request_logging import RequestLoggingMiddleware, configure_logging
 from platen.tasks.router import router as tasks_router
 from platen.users.router import router as users_router
 
+# At Python's default, the collector rescans a long list's rows while it is built.
+GC_ALLOCATION_THRESHOLD = 100_000
 ROUTERS = (
     health.router,
     tasks_router,
@@ -53,9 +55,7 @@ ROUTERS = (
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    # Start-up objects are never freed. Unfrozen, they would be rescanned by every
-    # full garbage collection that a long list triggers.
-    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     async with run_realtime(app, app.state.settings):
         yield
     await app.state.engine.dispose()

@@ -1,5 +1,6 @@
 """Loads the members who can be notified, with their permissions and preferences."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import compress
 from uuid import UUID
@@ -29,6 +30,7 @@ SELECT_ACTIVE_MEMBERS = (
     .join(Organization)
     .where(User.org_id == bindparam("org_id"), User.active)
 )
+SELECT_LISTED_MEMBERS = SELECT_ACTIVE_MEMBERS.where(User.id.in_(bindparam("user_ids")))
 
 
 @dataclass(frozen=True, slots=True)
@@ -39,10 +41,14 @@ class Recipient:
 
 
 async def list_recipients(
-    session: AsyncSession, org_id: UUID, actor_id: UUID | None
+    session: AsyncSession,
+    org_id: UUID,
+    actor_id: UUID | None,
+    user_ids: Sequence[UUID] | None = None,
 ) -> list[Recipient]:
-    """Return the active members other than the actor, who is never notified."""
-    rows = await session.execute(SELECT_ACTIVE_MEMBERS, {"org_id": org_id})
+    """Return the active members, or those in user_ids. The actor is never notified."""
+    statement = SELECT_ACTIVE_MEMBERS if user_ids is None else SELECT_LISTED_MEMBERS
+    rows = await session.execute(statement, {"org_id": org_id, "user_ids": user_ids})
     return [
         Recipient(
             id=user_id,

@@ -1,6 +1,6 @@
 """Decides who is notified of a task change or an issue, and stores the result."""
 
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Iterator, Sequence, Set
 from dataclasses import dataclass
 from typing import Protocol
 from uuid import UUID
@@ -33,9 +33,16 @@ class TaskSnapshot(TaskState, Protocol):
 
 @dataclass(frozen=True)
 class TaskAlert:
+    """An alert for one user, or for every member with any of the permissions."""
+
     kind: NotificationKind
     headline: str
-    is_addressed_to: Callable[[Recipient], bool]
+    user_id: UUID | None = None
+    permissions: Set[Permission] = frozenset()
+
+    def is_addressed_to(self, recipient: Recipient) -> bool:
+        has_permission = not self.permissions.isdisjoint(recipient.permissions)
+        return has_permission or recipient.id == self.user_id
 
 
 async def notify_task_changed(
@@ -48,7 +55,11 @@ async def notify_task_changed(
     ]
     if not alerts:
         return
-    recipients = await list_recipients(session, task.org_id, actor.id)
+    is_broadcast = any(alert.permissions for alert in alerts)
+    user_ids = [alert.user_id for alert in alerts if alert.user_id]
+    recipients = await list_recipients(
+        session, task.org_id, actor.id, None if is_broadcast else user_ids
+    )
     notifications = [
         Notification(
             org_id=task.org_id,
@@ -70,17 +81,19 @@ def build_assignment_alerts(
 ) -> Iterator[TaskAlert]:
     kind = NotificationKind.ASSIGNED
     previous_assignee_id = previous.assignee_id if previous else None
-    if task.status is TaskStatus.CANCELLED:
-        yield TaskAlert(kind, "Cancelled", match_user(task.assignee_id))
+    if task.status is TaskStatus.CANCELLED and task.assignee_id:
+        yield TaskAlert(kind, "Cancelled", task.assignee_id)
     if task.assignee_id == previous_assignee_id:
         return
     if task.assignee_id not in (None, actor.id):
-        yield TaskAlert(kind, "Assigned to you", match_user(task.assignee_id))
+        yield TaskAlert(kind, "Assigned to you", task.assignee_id)
     if previous_assignee_id not in (None, actor.id):
         headline = "Reassigned" if task.assignee_id else "Returned to the pool"
-        yield TaskAlert(kind, headline, match_user(previous_assignee_id))
+        yield TaskAlert(kind, headline, previous_assignee_id)
     if task.assignee_id is None and Permission.CLAIM_TASKS not in actor.permissions:
-        yield TaskAlert(kind, "Needs an assignee", can_manage_tasks)
+        yield TaskAlert(
+            kind, "Needs an assignee", permissions={Permission.MANAGE_TASKS}
+        )
 
 
 def build_priority_alerts(
@@ -90,27 +103,18 @@ def build_priority_alerts(
         yield TaskAlert(
             NotificationKind.PRIORITY_CHANGE,
             PRIORITY_HEADLINES[task.priority],
-            match_user(task.assignee_id),
+            task.assignee_id,
         )
     if is_open_and_urgent(task) and not (previous and is_open_and_urgent(previous)):
-        yield TaskAlert(NotificationKind.NEW_URGENT, "Urgent", can_claim_or_assign)
+        yield TaskAlert(
+            NotificationKind.NEW_URGENT,
+            "Urgent",
+            permissions={Permission.CLAIM_TASKS, Permission.MANAGE_TASKS},
+        )
 
 
 def is_open_and_urgent(task: TaskSnapshot) -> bool:
     return task.status is TaskStatus.OPEN and task.priority is TaskPriority.URGENT
-
-
-def match_user(user_id: UUID | None) -> Callable[[Recipient], bool]:
-    return lambda recipient: recipient.id == user_id
-
-
-def can_manage_tasks(recipient: Recipient) -> bool:
-    return Permission.MANAGE_TASKS in recipient.permissions
-
-
-def can_claim_or_assign(recipient: Recipient) -> bool:
-    can_claim = Permission.CLAIM_TASKS in recipient.permissions
-    return can_claim or can_manage_tasks(recipient)
 
 
 async def notify_issue_reported(
@@ -151,7 +155,7 @@ async def group_issues_by_recipient(
         user_issues = [
             issue
             for issue in issues
-            if can_manage_tasks(recipient)
+            if Permission.MANAGE_TASKS in recipient.permissions
             or (issue.printer_id, recipient.id) in assignments
         ]
         if user_issues and NotificationKind.ISSUE_REPORTED in recipient.enabled_kinds:
