@@ -87,5 +87,8 @@ export default defineConfig(
   {
     files: ['test/**/*.test.{ts,tsx}'],
     extends: [jest.configs['flat/recommended']],
+    rules: {
+      'jest/expect-expect': ['error', { assertFunctionNames: ['expect*'] }],
+    },
   },
 );

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { waitUntil } from '../../../dev/processes/waitUntil';
 import { usePrinterStore } from '../../../src/shared/store/printerStore';
 import { useTaskStore } from '../../../src/shared/store/taskStore';
 import {
@@ -26,10 +27,12 @@ describe('a cold start without a network', () => {
     });
     await lead.addNote(task, 'Spare is in the van.');
     await renderApp(technician);
-    await waitFor(() => {
-      expect(useTaskStore.getState().detailsById[task.id]).toBeDefined();
-      expect(usePrinterStore.getState().detailsById[printer.id]).toBeDefined();
-    });
+    await waitUntil(
+      'cached task and printer details',
+      () =>
+        task.id in useTaskStore.getState().detailsById &&
+        printer.id in usePrinterStore.getState().detailsById,
+    );
     disconnectNetwork();
     await restartApp();
   });
