@@ -151,16 +151,20 @@ it('refuses a title of 121 characters and keeps it', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue(title);
 });
 
-it('creates one task when a lost response is retried', async () => {
+it('keeps one task with the latest input after a lost response', async () => {
   const { fetchCreatedTasks } = await openNewTask();
   await fillRequiredFields();
   proxy.dropNextResponse('POST /tasks');
   await pressButton('Create task');
   await screen.findByText(/^The server cannot be reached/);
+  await fillField('Title', 'Replace fuser unit');
+  await pressControl('radio', 'High');
 
   await pressButton('Create task');
 
-  expect(await fetchCreatedTasks()).toHaveLength(1);
+  expect(await fetchCreatedTasks()).toMatchObject([
+    { title: 'Replace fuser unit', priority: 'high' },
+  ]);
 });
 
 it('does not offer a retired printer', async () => {

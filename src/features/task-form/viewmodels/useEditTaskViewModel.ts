@@ -1,5 +1,5 @@
 /** State and handlers of Edit task. */
-import { isEqual, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { useState } from 'react';
 
 import { toApiError } from '../../../shared/api/apiError';
@@ -10,15 +10,11 @@ import { useStackNavigation } from '../../../shared/navigation/useStackNavigatio
 import { executeTaskCommand } from '../../../shared/services/taskService';
 import { useTaskStore } from '../../../shared/store/taskStore';
 import type { TaskFormValues } from '../services/taskFormSchema';
+import {
+  EDITABLE_FIELDS,
+  listChangedFields,
+} from '../services/taskFormService';
 import { type TaskForm, useTaskForm } from './useTaskForm';
-
-const EDITABLE_FIELDS = [
-  'title',
-  'description',
-  'type',
-  'dueAt',
-  'issueIds',
-] as const;
 
 function toFormValues(task: TaskDetail): TaskFormValues {
   return {
@@ -45,9 +41,7 @@ export function useEditTaskViewModel(task: TaskDetail) {
     values: TaskFormValues,
     form: TaskForm,
   ): Promise<void> {
-    const changedFields = EDITABLE_FIELDS.filter(
-      name => !isEqual(values[name], baseTask[name]),
-    );
+    const changedFields = listChangedFields(baseTask, values);
     if (changedFields.length > 0) {
       const changes = pick(values, changedFields);
       try {

@@ -6,10 +6,10 @@ import { showToast } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import type { StackRoutes } from '../../../shared/navigation/routes';
 import { useStackNavigation } from '../../../shared/navigation/useStackNavigation';
-import { createTask } from '../../../shared/services/taskService';
 import { usePrinterStore } from '../../../shared/store/printerStore';
 import { formatTaskReference } from '../../../shared/utils/tasks';
 import { suggestTitle, suggestType } from '../services/issueLinks';
+import { saveNewTask } from '../services/taskFormService';
 import type { TaskFormValues } from '../services/taskFormSchema';
 import { useTaskForm } from './useTaskForm';
 
@@ -24,15 +24,8 @@ export function useNewTaskViewModel({
   const issues =
     printer?.openIssues.filter(issue => issueIds.includes(issue.id)) ?? [];
 
-  async function saveTask({
-    assignee,
-    ...fields
-  }: TaskFormValues): Promise<void> {
-    const task = await createTask({
-      ...fields,
-      id: taskId,
-      assigneeId: assignee?.id,
-    });
+  async function saveTask(values: TaskFormValues): Promise<void> {
+    const task = await saveNewTask(taskId, values);
     if (navigation.isFocused()) {
       navigation.goBack();
     }
