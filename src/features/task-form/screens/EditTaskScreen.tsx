@@ -2,8 +2,6 @@
 import { ScrollView } from 'react-native';
 
 import {
-  EmptyState,
-  LoadErrorState,
   RowGroupSkeleton,
   ScreenContainer,
   StackHeader,
@@ -12,12 +10,10 @@ import {
 import { useTaskDetail } from '../../../shared/hooks/useStoredDetail';
 import { t } from '../../../shared/i18n';
 import type { StackScreenProps } from '../../../shared/navigation/routes';
+import { TaskPlaceholder } from '../../task-detail';
 import { EditTaskForm } from '../components/EditTaskForm';
 
-export function EditTaskScreen({
-  route,
-  navigation,
-}: StackScreenProps<'EditTask'>) {
+export function EditTaskScreen({ route }: StackScreenProps<'EditTask'>) {
   const { detail, isLoading, isNotFound, error, refresh } = useTaskDetail(
     route.params.taskId,
   );
@@ -30,25 +26,11 @@ export function EditTaskScreen({
       <StackHeader title={t('taskForm.edit.title')} />
       <ScrollView contentContainerStyle={contentStyle}>
         {isLoading && <RowGroupSkeleton rowCount={4} />}
-        {isNotFound && (
-          <EmptyState
-            icon="clipboard-off-outline"
-            tone="neutral"
-            title={t('taskDetail.notFound.title')}
-            message={t('taskDetail.notFound.message')}
-            action={{
-              label: t('taskDetail.notFound.back'),
-              onPress: () => navigation.goBack(),
-            }}
-          />
-        )}
-        {error && !isNotFound && (
-          <LoadErrorState
-            title={t('taskDetail.loadFailed')}
-            error={error}
-            onRetry={refresh}
-          />
-        )}
+        <TaskPlaceholder
+          isNotFound={isNotFound}
+          error={error}
+          onRetry={refresh}
+        />
       </ScrollView>
     </ScreenContainer>
   );

@@ -80,9 +80,9 @@ export function RowGroupSkeleton({ rowCount = 6 }: { rowCount?: number }) {
   );
 }
 
-const useStyles = createThemedStyles(({ tints }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   skeleton: { gap: CARD_GAP },
-  block: { borderRadius: CORNER_RADIUS.tag, backgroundColor: tints.neutral },
+  block: { borderRadius: CORNER_RADIUS.tag, backgroundColor: colors.skeleton },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
