@@ -194,6 +194,13 @@ export const scenarios: Scenarios = {
     await pressButton('Release task');
     await pressButton('Take');
     await pressButton('Start');
+    await pressButton('Add note');
+    await context.fillField('Note', createLongText(1000));
+    await pressButton('Save note');
+    await page
+      .getByLabel('Note', { exact: true })
+      .waitFor({ state: 'detached' });
+    await capture('long-note-added');
     await pressButton('Complete');
     await context.fillField('Resolution', createLongText(1000));
     await capture('long-complete');

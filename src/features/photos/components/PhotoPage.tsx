@@ -1,9 +1,10 @@
 /** One page of the viewer. The thumbnail stands in until the photo has loaded. */
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   ActivityIndicator,
   Image,
   ScrollView,
+  type ScrollViewInstance,
   StyleSheet,
   View,
 } from 'react-native';
@@ -22,6 +23,8 @@ type Props = { photo: PhotoSummary; width: number; isZoomed: boolean };
 export function PhotoPage({ photo, width, isZoomed }: Props) {
   const { colors } = useTheme();
   const [height, setHeight] = useState(0);
+  const verticalScroll = useRef<ScrollViewInstance>(null);
+  const horizontalScroll = useRef<ScrollViewInstance>(null);
   const file = useFullSizeFile(photo);
   const thumbnailUri = useThumbnailUri(photo.id);
   const uri = file.uri ?? thumbnailUri;
@@ -32,6 +35,13 @@ export function PhotoPage({ photo, width, isZoomed }: Props) {
     width: Math.max(width, photo.width * scale),
     height: Math.max(height, photo.height * scale),
   };
+
+  function centerImage(): void {
+    const x = (imageSize.width - width) / 2;
+    const y = (imageSize.height - height) / 2;
+    horizontalScroll.current?.scrollTo({ x, animated: false });
+    verticalScroll.current?.scrollTo({ y, animated: false });
+  }
 
   return (
     <View
@@ -44,13 +54,14 @@ export function PhotoPage({ photo, width, isZoomed }: Props) {
         <ScrollView
           key={String(isZoomed)}
           maximumZoomScale={isZoomed ? 1 : ZOOM_SCALE}
-          contentOffset={{ x: 0, y: (imageSize.height - height) / 2 }}
+          ref={verticalScroll}
           style={StyleSheet.absoluteFill}
         >
           <ScrollView
             horizontal
             scrollEnabled={isZoomed}
-            contentOffset={{ x: (imageSize.width - width) / 2, y: 0 }}
+            ref={horizontalScroll}
+            onContentSizeChange={centerImage}
           >
             <Image
               alt={t('photos.viewer.imageLabel', { name: photo.authorName })}

@@ -2,9 +2,7 @@
 import {
   ConnectionBanner,
   DetailScaffold,
-  EmptyState,
   IconButton,
-  LoadErrorState,
   ScreenContainer,
 } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
@@ -19,6 +17,7 @@ import { TaskActionBar } from '../components/TaskActionBar';
 import { TaskDescription } from '../components/TaskDescription';
 import { TaskHeader } from '../components/TaskHeader';
 import { TaskOutcome } from '../components/TaskOutcome';
+import { TaskPlaceholder } from '../components/TaskPlaceholder';
 import { TaskPrinterCard } from '../components/TaskPrinterCard';
 import { Timeline } from '../components/timeline/Timeline';
 import { useTaskDetailViewModel } from '../viewmodels/useTaskDetailViewModel';
@@ -59,21 +58,9 @@ function TaskDetail({ taskId }: { taskId: string }) {
         onRefresh={refresh}
       >
         <DraftRows taskId={taskId} task={task} onOpenSheet={openSheet} />
-        {isNotFound && (
-          <EmptyState
-            icon="clipboard-off-outline"
-            tone="neutral"
-            title={t('taskDetail.notFound.title')}
-            message={t('taskDetail.notFound.message')}
-            action={{
-              label: t('taskDetail.notFound.back'),
-              onPress: viewModel.goBack,
-            }}
-          />
-        )}
-        {error && !task && !isNotFound && (
-          <LoadErrorState
-            title={t('taskDetail.loadFailed')}
+        {!task && (
+          <TaskPlaceholder
+            isNotFound={isNotFound}
             error={error}
             onRetry={refresh}
           />

@@ -65,7 +65,6 @@ export function useTaskDetailViewModel(taskId: string) {
         : setActiveSheet(action),
     openPrinter: (printerId: string) =>
       navigation.navigate('PrinterDetail', { printerId }),
-    goBack: () => navigation.goBack(),
     scaffoldRef,
     recordTimelineLayout: (event: LayoutChangeEvent) => {
       timelineOffsetY.current = event.nativeEvent.layout.y;
