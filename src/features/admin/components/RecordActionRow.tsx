@@ -2,8 +2,10 @@
 import { ActivityIndicator } from 'react-native';
 
 import { type IconName, IconTile, ListRow } from '../../../shared/components';
+import { t } from '../../../shared/i18n';
 import { useIsOffline } from '../../../shared/store/connectionStore';
 import { type Tone, useTheme } from '../../../shared/theme';
+import type { EditableSectionName } from '../utils/sections';
 
 type Props = {
   title: string;
@@ -35,6 +37,20 @@ export function RecordActionRow({
         />
       }
       trailing={isPending && <ActivityIndicator color={colors[tone]} />}
+    />
+  );
+}
+
+type DeleteProps = { section: EditableSectionName; onPress: () => void };
+
+export function DeleteActionRow({ section, onPress }: DeleteProps) {
+  return (
+    <RecordActionRow
+      title={t(`admin.${section}.delete.title`)}
+      subtitle={t(`admin.${section}.delete.description`)}
+      icon="trash-can-outline"
+      tone="danger"
+      onPress={onPress}
     />
   );
 }

@@ -63,7 +63,7 @@ export function useEditPrinterViewModel(initialPrinter: PrinterSummary) {
 
   async function executeRetirement(): Promise<void> {
     await updatePrinter(printer.id, { retired: true });
-    await confirmation.dismiss();
+    confirmation.close();
     showSuccessToast(t('admin.printers.retired'), printer.name);
   }
 

@@ -16,43 +16,38 @@ export type AdminList<Row> = LoadState & { rows: readonly Row[] };
 const getName = (row: { name: string }) => row.name;
 const getDisplayName = (row: { displayName: string }) => row.displayName;
 
-function useCachedList<Row>(
+function useSortedRows<Row>(
   rowsById: Record<string, Row> | null,
-  fetchRows: () => Promise<void>,
   getSortName: (row: NoInfer<Row>) => string,
-) {
-  const loadState = useRemoteData(fetchRows, rowsById !== null);
-  const rows = useMemo(
+): Row[] {
+  return useMemo(
     () =>
       Object.values(rowsById ?? {}).sort((first, second) =>
         compareNames(getSortName(first), getSortName(second)),
       ),
     [rowsById, getSortName],
   );
-  return { ...loadState, rows };
 }
 
 export function usePrinterList() {
   const printersById = usePrinterStore(table => table.rowsById);
-  const rows = useMemo(
-    () =>
-      Object.values(printersById).sort((a, b) => compareNames(a.name, b.name)),
-    [printersById],
-  );
-  return { ...useListSync(), rows };
+  return { ...useListSync(), rows: useSortedRows(printersById, getName) };
 }
 
 export function useKioskList() {
   const kiosksById = useAdminStore(state => state.kiosksById);
-  return useCachedList(kiosksById, fetchKiosks, getName);
+  const loadState = useRemoteData(fetchKiosks, kiosksById !== null);
+  return { ...loadState, rows: useSortedRows(kiosksById, getName) };
 }
 
 export function useUserList() {
   const usersById = useAdminStore(state => state.usersById);
-  return useCachedList(usersById, fetchUsers, getDisplayName);
+  const loadState = useRemoteData(fetchUsers, usersById !== null);
+  return { ...loadState, rows: useSortedRows(usersById, getDisplayName) };
 }
 
 export function useIntakeKeyList() {
   const intakeKeysById = useAdminStore(state => state.intakeKeysById);
-  return useCachedList(intakeKeysById, fetchIntakeKeys, getName);
+  const loadState = useRemoteData(fetchIntakeKeys, intakeKeysById !== null);
+  return { ...loadState, rows: useSortedRows(intakeKeysById, getName) };
 }

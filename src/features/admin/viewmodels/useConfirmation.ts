@@ -23,6 +23,7 @@ export function useConfirmation(
       clearError();
       sheet.open();
     },
+    close: sheet.close,
     /** Closes the sheet, and resolves once the screen below it can be closed. */
     dismiss: () => {
       sheet.close();

@@ -16,7 +16,7 @@ export function useIntakeKeysViewModel() {
   async function revokeSelectedKey(): Promise<void> {
     if (selectedKey) {
       await revokeIntakeKey(selectedKey.id);
-      await confirmation.dismiss();
+      confirmation.close();
       showSuccessToast(t('admin.intakeKeys.revoked'), selectedKey.name);
     }
   }

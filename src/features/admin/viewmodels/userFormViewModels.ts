@@ -74,7 +74,7 @@ export function useEditUserViewModel(initialUser: ManagedUser) {
     const resultTitle = t(`admin.users.confirm.${requestedAction}.done`);
     if (requestedAction === 'disable') {
       await updateUser(user.id, { active: false });
-      await confirmation.dismiss();
+      confirmation.close();
       showSuccessToast(resultTitle, user.displayName);
       return;
     }

@@ -14,8 +14,7 @@ export const admin = {
   offline: 'Connect to make changes.',
   save: 'Save changes',
   saved: 'Changes saved',
-  removedMessage:
-    'Another administrator did this, so there is nothing left to edit.',
+  removedMessage: 'An administrator did this while the form was open.',
   goBack: 'Go back',
   tooLong: 'Use at most {{count}} characters.',
   name: { label: 'Name', required: 'Enter a name.' },

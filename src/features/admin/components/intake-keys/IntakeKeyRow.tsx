@@ -20,6 +20,7 @@ export function IntakeKeyRow({ intakeKey, isDisabled, onRevoke }: Props) {
     <ListRow
       title={name}
       maxTitleLines={2}
+      maxSubtitleLines={2}
       subtitle={joinDetails(
         formatKeyScope(intakeKey),
         t('admin.intakeKeys.createdOn', { date: formatDate(createdAt) }),

@@ -18,6 +18,7 @@ export function KioskRow({ kiosk, onPress }: Props) {
       hasChevron
       title={name}
       maxTitleLines={2}
+      maxSubtitleLines={2}
       subtitle={location}
       accessibilityLabel={joinDetails(name, location, printersText, keysText)}
       leading={<IconTile icon={ADMIN_SECTIONS.kiosks.icon} />}

@@ -12,7 +12,7 @@ import {
 } from '../../viewmodels/kioskFormViewModels';
 import { ConsequenceList } from '../ConsequenceList';
 import { EditFormScaffold } from '../EditFormScaffold';
-import { RecordActionRow } from '../RecordActionRow';
+import { DeleteActionRow } from '../RecordActionRow';
 import { KioskFields } from './KioskFields';
 
 export function NewKioskForm() {
@@ -40,13 +40,7 @@ export function EditKioskForm({ initialKiosk }: Props) {
     >
       <KioskFields form={viewModel.form} />
       <RowGroup>
-        <RecordActionRow
-          title={t('admin.kiosks.delete.title')}
-          subtitle={t('admin.kiosks.delete.description')}
-          icon="trash-can-outline"
-          tone="danger"
-          onPress={viewModel.requestDeletion}
-        />
+        <DeleteActionRow section="kiosks" onPress={viewModel.requestDeletion} />
       </RowGroup>
       <ConfirmationSheet
         {...viewModel.sheetProps}

@@ -26,7 +26,8 @@ export const AdminPrinterRow = memo(function AdminPrinterRow({
       hasChevron
       title={name}
       maxTitleLines={2}
-      subtitle={joinDetails(kioskName, serial)}
+      maxSubtitleLines={2}
+      subtitle={joinDetails(serial, kioskName)}
       accessibilityLabel={joinDetails(
         name,
         kioskName,

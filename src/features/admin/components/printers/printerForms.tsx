@@ -12,7 +12,7 @@ import {
   useNewPrinterViewModel,
 } from '../../viewmodels/printerFormViewModels';
 import { EditFormScaffold } from '../EditFormScaffold';
-import { RecordActionRow } from '../RecordActionRow';
+import { DeleteActionRow, RecordActionRow } from '../RecordActionRow';
 import { PrinterFields } from './PrinterFields';
 
 export function NewPrinterForm() {
@@ -70,11 +70,8 @@ export function EditPrinterForm({ initialPrinter }: Props) {
             onPress={() => requestAction('retire')}
           />
         )}
-        <RecordActionRow
-          title={t('admin.printers.delete.title')}
-          subtitle={t('admin.printers.delete.description')}
-          icon="trash-can-outline"
-          tone="danger"
+        <DeleteActionRow
+          section="printers"
           onPress={() => requestAction('delete')}
         />
       </RowGroup>

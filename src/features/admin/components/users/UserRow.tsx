@@ -22,6 +22,7 @@ export function UserRow({ user, onPress }: Props) {
       hasChevron
       title={title}
       maxTitleLines={2}
+      maxSubtitleLines={1}
       subtitle={email}
       accessibilityLabel={joinDetails(title, email, roleText, disabledText)}
       leading={

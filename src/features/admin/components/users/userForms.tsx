@@ -13,7 +13,7 @@ import {
 } from '../../viewmodels/userFormViewModels';
 import { ConsequenceList } from '../ConsequenceList';
 import { EditFormScaffold } from '../EditFormScaffold';
-import { RecordActionRow } from '../RecordActionRow';
+import { DeleteActionRow, RecordActionRow } from '../RecordActionRow';
 import { UserFields } from './UserFields';
 
 export function NewUserForm() {
@@ -75,11 +75,8 @@ export function EditUserForm({ initialUser }: Props) {
             onPress={viewModel.enableUser}
           />
         )}
-        <RecordActionRow
-          title={t('admin.users.delete.title')}
-          subtitle={t('admin.users.delete.description')}
-          icon="trash-can-outline"
-          tone="danger"
+        <DeleteActionRow
+          section="users"
           onPress={() => requestAction('delete')}
         />
       </RowGroup>
