@@ -2,7 +2,6 @@
 import type { IntakeKeySummary } from '../../../../shared/api/types';
 import { Button, ListRow, Tag } from '../../../../shared/components';
 import { t } from '../../../../shared/i18n';
-import { joinDetails } from '../../../../shared/utils/text';
 import { formatDate } from '../../../../shared/utils/time';
 import { formatKeyScope } from '../../utils/descriptions';
 import { ADMIN_SECTIONS } from '../../utils/sections';
@@ -21,10 +20,7 @@ export function IntakeKeyRow({ intakeKey, isDisabled, onRevoke }: Props) {
       title={name}
       maxTitleLines={2}
       maxSubtitleLines={2}
-      subtitle={joinDetails(
-        formatKeyScope(intakeKey),
-        t('admin.intakeKeys.createdOn', { date: formatDate(createdAt) }),
-      )}
+      subtitle={formatKeyScope(intakeKey)}
       trailing={
         <Button
           variant="dangerTonal"
@@ -41,6 +37,12 @@ export function IntakeKeyRow({ intakeKey, isDisabled, onRevoke }: Props) {
           tone="info"
           icon={ADMIN_SECTIONS.intakeKeys.icon}
           label={t('admin.intakeKeys.prefix', { characters: keyPrefix })}
+        />
+        <Tag
+          tone="neutral"
+          label={t('admin.intakeKeys.createdOn', {
+            date: formatDate(createdAt),
+          })}
         />
       </TagList>
     </ListRow>
