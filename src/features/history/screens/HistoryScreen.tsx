@@ -1,6 +1,9 @@
 /** The History tab: closed tasks, newest first, grouped by local day. */
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import type { TaskSummary } from '../../../shared/api/types';
 import {
   ConnectionBanner,
   ScreenContainer,
@@ -22,6 +25,8 @@ import { useHistoryViewModel } from '../viewmodels/useHistoryViewModel';
 export function HistoryScreen() {
   const viewModel = useHistoryViewModel();
   const now = useCurrentMinute();
+  const listRef = useRef<SectionList<TaskSummary, { key: string }>>(null);
+  useScrollToTop(listRef);
   return (
     <ScreenContainer>
       <TabHeader title={t('history.title')} subtitle={t('history.subtitle')} />
@@ -33,6 +38,7 @@ export function HistoryScreen() {
       <SectionList
         // A new query starts at the top of its list.
         key={viewModel.queryKey}
+        ref={listRef}
         testID="history-list"
         sections={viewModel.sections}
         stickySectionHeadersEnabled={false}
@@ -48,6 +54,7 @@ export function HistoryScreen() {
             <ClosedTaskCard task={item} onOpen={viewModel.openTask} />
           </View>
         )}
+        onEndReachedThreshold={1}
         onEndReached={viewModel.handleEndReached}
         ListEmptyComponent={<HistoryPlaceholder viewModel={viewModel} />}
         ListFooterComponent={<NextPageFooter viewModel={viewModel} />}

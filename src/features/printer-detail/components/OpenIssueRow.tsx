@@ -1,12 +1,17 @@
 /** An unresolved issue, with a link to its task or the lead's two actions. */
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IssueSummary } from '../../../shared/api/types';
 import { Button, IssueRow, Tag } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
-import { SPACE } from '../../../shared/theme';
+import { CARD_PADDING, MIN_TOUCH_SIZE, SPACE } from '../../../shared/theme';
 import { joinDetails } from '../../../shared/utils/text';
 import type { PrinterDetailViewModel } from '../viewmodels/usePrinterDetailViewModel';
+
+// The row's padding, its 36-point icon tile and the gap after that tile.
+const SUMMARY_INDENT = CARD_PADDING + 36 + SPACE.md;
+// In a narrower window, a link beside the summary leaves it one word per line.
+const TRAILING_LINK_MIN_WIDTH = 350;
 
 type Props = {
   issue: IssueSummary;
@@ -15,12 +20,16 @@ type Props = {
 };
 
 export function OpenIssueRow({ issue, viewModel, onDismiss }: Props) {
+  const { width, fontScale } = useWindowDimensions();
   if (issue.state === 'linked') {
-    return (
-      <IssueRow
-        issue={issue}
-        trailing={<TaskLink issue={issue} viewModel={viewModel} />}
-      />
+    const taskLink = <TaskLink issue={issue} viewModel={viewModel} />;
+    return width / fontScale >= TRAILING_LINK_MIN_WIDTH ? (
+      <IssueRow issue={issue} trailing={taskLink} />
+    ) : (
+      <>
+        <IssueRow issue={issue} />
+        <View style={[styles.actions, styles.linkRow]}>{taskLink}</View>
+      </>
     );
   }
   const getActionProps = (label: string) => ({
@@ -29,7 +38,8 @@ export function OpenIssueRow({ issue, viewModel, onDismiss }: Props) {
     isDisabled: viewModel.isOffline,
   });
   return (
-    <IssueRow issue={issue}>
+    <>
+      <IssueRow issue={issue} />
       {viewModel.canDismissIssue && (
         <View style={styles.actions}>
           {viewModel.canCreateTask && (
@@ -48,7 +58,7 @@ export function OpenIssueRow({ issue, viewModel, onDismiss }: Props) {
           />
         </View>
       )}
-    </IssueRow>
+    </>
   );
 }
 
@@ -75,6 +85,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACE.sm,
-    paddingTop: SPACE.sm,
+    paddingLeft: SUMMARY_INDENT,
+    paddingRight: CARD_PADDING,
+    paddingBottom: SPACE.md,
+  },
+  linkRow: {
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    marginTop: -SPACE.lg,
+    paddingBottom: 0,
   },
 });

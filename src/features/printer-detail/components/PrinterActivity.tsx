@@ -1,14 +1,10 @@
 /** Issues and recent tasks, which load after the printer's row is shown. */
-import {
-  LoadErrorBanner,
-  NoticeBanner,
-  RowGroupSkeleton,
-  SectionHeading,
-} from '../../../shared/components';
+import { LoadErrorBanner, NoticeBanner } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import type { PrinterDetailViewModel } from '../viewmodels/usePrinterDetailViewModel';
 import { OpenIssues } from './OpenIssues';
 import { RecentTasks } from './RecentTasks';
+import { ActivitySkeleton } from './skeletons';
 
 type Props = { viewModel: PrinterDetailViewModel };
 
@@ -43,12 +39,5 @@ export function PrinterActivity({ viewModel }: Props) {
       />
     );
   }
-  return (
-    <>
-      <SectionHeading title={t('printerDetail.issues.title')} />
-      <RowGroupSkeleton rowCount={1} />
-      <SectionHeading title={t('printerDetail.tasks.title')} />
-      <RowGroupSkeleton rowCount={3} />
-    </>
-  );
+  return <ActivitySkeleton />;
 }

@@ -1,11 +1,8 @@
 /** What the screen shows without a printer: deleted, a failure or loading. */
-import {
-  EmptyState,
-  LoadErrorState,
-  RowGroupSkeleton,
-} from '../../../shared/components';
+import { EmptyState, LoadErrorState } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import type { PrinterDetailViewModel } from '../viewmodels/usePrinterDetailViewModel';
+import { ActivitySkeleton, KioskCardSkeleton } from './skeletons';
 
 type Props = { viewModel: PrinterDetailViewModel };
 
@@ -31,6 +28,9 @@ export function PrinterPlaceholder({ viewModel }: Props) {
       onRetry={viewModel.refresh}
     />
   ) : (
-    <RowGroupSkeleton />
+    <>
+      <KioskCardSkeleton />
+      <ActivitySkeleton />
+    </>
   );
 }

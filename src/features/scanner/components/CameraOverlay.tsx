@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { Icon, PressableArea, ThemedText } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
@@ -14,7 +14,7 @@ import {
   useTheme,
 } from '../../../shared/theme';
 
-const VIEWFINDER_CORNERS =
+const VIEWFINDER_PATH =
   'M3 51V27A24 24 0 0 1 27 3H51 M189 3H213A24 24 0 0 1 237 27V51 ' +
   'M237 189V213A24 24 0 0 1 213 237H189 M51 237H27A24 24 0 0 1 3 213V189';
 
@@ -32,17 +32,16 @@ export function CameraOverlay({
   const { colors } = useTheme();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const torchColor = isTorchOn ? 'brandNavy' : 'onFill';
   return (
     <View style={[styles.overlay, { paddingBottom: bottom + SPACE.lg }]}>
       <View aria-hidden style={styles.viewfinder}>
         <Svg width={240} height="100%" viewBox="0 0 240 240">
-          <Path
-            d={VIEWFINDER_CORNERS}
-            fill="none"
-            stroke={colors.onFill}
-            strokeWidth={5}
-            strokeLinecap="round"
-          />
+          <G fill="none" strokeLinecap="round">
+            {/* The dark outline keeps the corners visible on a white label. */}
+            <Path d={VIEWFINDER_PATH} stroke={colors.scrim} strokeWidth={6} />
+            <Path d={VIEWFINDER_PATH} stroke={colors.onFill} strokeWidth={4} />
+          </G>
         </Svg>
       </View>
       {resultPanel ?? (
@@ -62,9 +61,9 @@ export function CameraOverlay({
         <Icon
           name={isTorchOn ? 'flashlight' : 'flashlight-off'}
           size={22}
-          color="onFill"
+          color={torchColor}
         />
-        <ThemedText variant="cardTitle" color="onFill">
+        <ThemedText variant="cardTitle" color={torchColor}>
           {t('scanner.torch')}
         </ThemedText>
       </PressableArea>
@@ -104,7 +103,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.brandNavy,
   },
   checkedTorch: {
-    borderColor: colors.primaryFill,
-    backgroundColor: colors.primaryFill,
+    borderColor: colors.onFill,
+    backgroundColor: colors.onFill,
   },
 }));

@@ -1,7 +1,7 @@
 /** English text of the history feature. */
 export const history = {
   title: 'History',
-  subtitle: 'Completed and cancelled tasks',
+  subtitle: 'Completed and cancelled',
   closedAt: '{{status}} {{time}}',
   loadFailed: 'Could not load history',
   printer: 'Printer',

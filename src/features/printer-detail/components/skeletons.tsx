@@ -1,0 +1,33 @@
+/** Placeholders in the shape of Printer Detail's cards. */
+import {
+  RowGroupSkeleton,
+  SectionHeading,
+  Skeleton,
+  SkeletonBlock,
+  SurfaceCard,
+} from '../../../shared/components';
+import { t } from '../../../shared/i18n';
+
+export function KioskCardSkeleton() {
+  return (
+    <Skeleton>
+      <SurfaceCard>
+        <SkeletonBlock width="45%" height={16} />
+        <SkeletonBlock width="70%" height={12} />
+        <SkeletonBlock height={35} />
+        <SkeletonBlock height={24} />
+      </SurfaceCard>
+    </Skeleton>
+  );
+}
+
+export function ActivitySkeleton() {
+  return (
+    <>
+      <SectionHeading title={t('printerDetail.issues.title')} />
+      <RowGroupSkeleton rowCount={1} />
+      <SectionHeading title={t('printerDetail.tasks.title')} />
+      <RowGroupSkeleton rowCount={3} />
+    </>
+  );
+}
