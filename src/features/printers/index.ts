@@ -1,2 +1,3 @@
 /** The searchable list of the organization's printers. */
 export { PrintersScreen } from './screens/PrintersScreen';
+export { useSortedPrinters } from './viewmodels/useSortedPrinters';

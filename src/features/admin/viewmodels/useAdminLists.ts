@@ -4,8 +4,8 @@ import { useMemo } from 'react';
 import type { LoadState } from '../../../shared/hooks/loadState';
 import { useListSync } from '../../../shared/hooks/useListSync';
 import { useRemoteData } from '../../../shared/hooks/useRemoteData';
-import { usePrinterStore } from '../../../shared/store/printerStore';
 import { compareNames } from '../../../shared/utils/text';
+import { useSortedPrinters } from '../../printers';
 import { fetchIntakeKeys } from '../services/intakeKeyService';
 import { fetchKiosks } from '../services/kioskService';
 import { fetchUsers } from '../services/userService';
@@ -30,8 +30,7 @@ function useSortedRows<Row>(
 }
 
 export function usePrinterList() {
-  const printersById = usePrinterStore(table => table.rowsById);
-  return { ...useListSync(), rows: useSortedRows(printersById, getName) };
+  return { ...useListSync(), rows: useSortedPrinters() };
 }
 
 export function useKioskList() {

@@ -4,17 +4,13 @@ import { Keyboard } from 'react-native';
 
 import { useListSync } from '../../../shared/hooks/useListSync';
 import { useStackNavigation } from '../../../shared/navigation/useStackNavigation';
-import { usePrinterStore } from '../../../shared/store/printerStore';
 import {
   useHasPermission,
   useProfile,
 } from '../../../shared/store/sessionStore';
 import { searchPrinters } from '../../../shared/utils/printers';
-import {
-  createPrinterSorter,
-  formatPrinterCount,
-  groupPrinters,
-} from '../utils/printerList';
+import { formatPrinterCount, groupPrinters } from '../utils/printerList';
+import { useSortedPrinters } from './useSortedPrinters';
 
 export type PrintersViewModel = ReturnType<typeof usePrintersViewModel>;
 
@@ -22,14 +18,9 @@ export function usePrintersViewModel() {
   const navigation = useStackNavigation();
   const { organization } = useProfile();
   const loadState = useListSync();
-  const printersById = usePrinterStore(table => table.rowsById);
+  const printers = useSortedPrinters();
   const [query, setQuery] = useState('');
-  const [sortPrinters] = useState(createPrinterSorter);
 
-  const printers = useMemo(
-    () => sortPrinters(printersById),
-    [printersById, sortPrinters],
-  );
   const sections = useMemo(
     () => groupPrinters(searchPrinters(printers, query)),
     [printers, query],
