@@ -1,3 +1,2 @@
 /** The searchable list of the organization's printers. */
 export { PrintersScreen } from './screens/PrintersScreen';
-export { useSortedPrinters } from './viewmodels/useSortedPrinters';

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 
 import type { LoadState } from '../../../shared/hooks/loadState';
 import { useListSync } from '../../../shared/hooks/useListSync';
+import { useSortedPrinters } from '../../../shared/hooks/useSortedRows';
 import { useRemoteData } from '../../../shared/hooks/useRemoteData';
 import { compareNames } from '../../../shared/utils/text';
-import { useSortedPrinters } from '../../printers';
 import { fetchIntakeKeys } from '../services/intakeKeyService';
 import { fetchKiosks } from '../services/kioskService';
 import { fetchUsers } from '../services/userService';

@@ -1,9 +1,8 @@
-/** Sorts, groups and counts the rows of the Printers tab. */
+/** Groups and counts the rows of the Printers tab. */
 import { compact, groupBy } from 'es-toolkit';
 
 import type { PrinterStatus, PrinterSummary } from '../../../shared/api/types';
 import { t } from '../../../shared/i18n';
-import { compareNames } from '../../../shared/utils/text';
 
 export type PrinterSection = {
   key: 'attention' | 'ok' | 'retired';
@@ -17,30 +16,6 @@ const SECTION_KEYS: Record<PrinterStatus, PrinterSection['key']> = {
   ok: 'ok',
   retired: 'retired',
 };
-
-/**
- * Returns a function that lists printers by name. Each comparison is a native
- * call on Hermes, so it sorts again only if a printer was added or renamed.
- */
-export function createPrinterSorter() {
-  let sortedPrinters: PrinterSummary[] = [];
-  return function sortPrinters(
-    printersById: Record<string, PrinterSummary>,
-  ): PrinterSummary[] {
-    sortedPrinters = compact(
-      sortedPrinters.map(({ id, name }) => {
-        const printer = printersById[id];
-        return printer?.name === name ? printer : undefined;
-      }),
-    );
-    if (sortedPrinters.length !== Object.keys(printersById).length) {
-      sortedPrinters = Object.values(printersById).sort((first, second) =>
-        compareNames(first.name, second.name),
-      );
-    }
-    return sortedPrinters;
-  };
-}
 
 /** Returns the non-empty sections. Printers with more open issues come first. */
 export function groupPrinters(

@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useListSync } from '../../../shared/hooks/useListSync';
+import { useSortedPrinters } from '../../../shared/hooks/useSortedRows';
 import { useStackNavigation } from '../../../shared/navigation/useStackNavigation';
 import {
   useHasPermission,
@@ -10,7 +11,6 @@ import {
 } from '../../../shared/store/sessionStore';
 import { searchPrinters } from '../../../shared/utils/printers';
 import { formatPrinterCount, groupPrinters } from '../utils/printerList';
-import { useSortedPrinters } from './useSortedPrinters';
 
 export type PrintersViewModel = ReturnType<typeof usePrintersViewModel>;
 

@@ -7,13 +7,13 @@ import type {
   TaskSummary,
 } from '../../../shared/api/types';
 import { useListSync } from '../../../shared/hooks/useListSync';
+import { useSortedTasks } from '../../../shared/hooks/useSortedRows';
 import { useProfile } from '../../../shared/store/sessionStore';
 import {
   isTaskInScope,
   type ListScope,
 } from '../../../shared/store/taskScopes';
-import { useTaskStore } from '../../../shared/store/taskStore';
-import { compareTasks, isTaskOverdue } from '../../../shared/utils/tasks';
+import { isTaskOverdue } from '../../../shared/utils/tasks';
 import { useCurrentMinute } from '../../../shared/utils/useCurrentMinute';
 
 type TaskFilters = {
@@ -41,17 +41,14 @@ function matchesFilters(
 
 export function useTaskList(scope: ListScope) {
   const userId = useProfile().user.id;
-  const tasksById = useTaskStore(table => table.rowsById);
+  const sortedTasks = useSortedTasks();
   const loadState = useListSync();
   const now = useCurrentMinute();
   const [filters, setFilters] = useState(NO_FILTERS);
 
   const tasks = useMemo(
-    () =>
-      Object.values(tasksById)
-        .filter(task => isTaskInScope(task, scope, userId))
-        .sort(compareTasks),
-    [tasksById, scope, userId],
+    () => sortedTasks.filter(task => isTaskInScope(task, scope, userId)),
+    [sortedTasks, scope, userId],
   );
 
   /** Returns null until the first load, so that no false zero is shown. */

@@ -2,10 +2,9 @@
 import { useMemo } from 'react';
 
 import type { PrinterSummary } from '../../api/types';
+import { useSortedPrinters } from '../../hooks/useSortedRows';
 import { t } from '../../i18n';
-import { usePrinterStore } from '../../store/printerStore';
 import { formatPrinterLocation, searchPrinters } from '../../utils/printers';
-import { compareNames } from '../../utils/text';
 import { SelectionMark } from '../indicators/SelectionMark';
 import { ListRow } from '../lists/ListRow';
 import { PickerSheet } from '../sheets/PickerSheet';
@@ -26,14 +25,13 @@ export function PrinterPickerSheet({
   onSelect,
   includesRetired = false,
 }: Props) {
-  const printersById = usePrinterStore(state => state.rowsById);
+  const sortedPrinters = useSortedPrinters();
   const printers = useMemo(
     () =>
-      // A hidden sheet skips the sort, which every printer event would repeat.
-      (isVisible ? Object.values(printersById) : [])
-        .filter(printer => includesRetired || printer.status !== 'retired')
-        .sort((first, second) => compareNames(first.name, second.name)),
-    [isVisible, printersById, includesRetired],
+      sortedPrinters.filter(
+        printer => includesRetired || printer.status !== 'retired',
+      ),
+    [sortedPrinters, includesRetired],
   );
 
   return (
