@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from platen.errors import ApiError, ErrorCode, NotFoundError
@@ -13,14 +13,17 @@ from platen.printers.models import Printer
 from platen.printers.service import publish_printer_changes
 from platen.tasks.models import Task
 
+SELECT_ISSUES = select(Issue).where(
+    Issue.org_id == bindparam("org_id"), Issue.id.in_(bindparam("issue_ids"))
+)
+
 
 async def link_issues(
     session: AsyncSession, task: Task, issue_ids: Collection[UUID]
 ) -> None:
-    """Make issue_ids the task's linked issues, and return any other to open."""
-    await unlink_issues(session, task)
+    """Link issues, which must be open and belong to the task's printer."""
     issues = await session.scalars(
-        select(Issue).where(Issue.org_id == task.org_id, Issue.id.in_(issue_ids))
+        SELECT_ISSUES, {"org_id": task.org_id, "issue_ids": list(issue_ids)}
     )
     issues_by_id = {issue.id: issue for issue in issues}
     if unknown_ids := set(issue_ids) - issues_by_id.keys():

@@ -7,7 +7,7 @@ from fastapi import APIRouter, Query
 
 from platen.auth.dependencies import CurrentUser
 from platen.database import DatabaseSession
-from platen.tasks import assignment, queries, service, timeline
+from platen.tasks import assignment, creation, queries, service, timeline
 from platen.tasks.detail import get_task_detail, get_visible_task_detail
 from platen.tasks.schemas import (
     AssignRequest,
@@ -43,7 +43,7 @@ async def list_tasks(
 async def create_task(
     body: TaskCreate, actor: CurrentUser, session: DatabaseSession
 ) -> TaskDetail:
-    await service.create_task(session, actor, body)
+    await creation.create_task(session, actor, body)
     return await get_task_detail(session, actor, body.id)
 
 

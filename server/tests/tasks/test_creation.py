@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from platen.issues.models import IssueState
-from platen.tasks import service
+from platen.tasks import creation
 from platen.tasks.models import Task
 from tests.support.responses import format_ids, get_error, get_item_ids
 from tests.support.task_actions import send_new_task
@@ -173,7 +173,7 @@ async def test_issue_of_another_organization_is_404(
 async def test_quota_counts_only_tasks_that_are_not_closed(
     monkeypatch, factory, lead, lead_client, printer
 ):
-    monkeypatch.setattr(service, "MAX_UNCLOSED_TASKS", 1)
+    monkeypatch.setattr(creation, "MAX_UNCLOSED_TASKS", 1)
     await factory.create_task(printer, lead, status="cancelled")
 
     outcomes = [get_error(await send_new_task(lead_client, printer)) for _ in range(2)]
