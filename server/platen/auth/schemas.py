@@ -6,7 +6,14 @@ Request fields are optional, so that Authlib reports a missing one in OAuth's fo
 from typing import Annotated, Literal
 from urllib.parse import urlencode
 
+from email_validator import SPECIAL_USE_DOMAIN_NAMES
 from pydantic import AfterValidator, BaseModel, EmailStr
+
+from platen.auth.oauth_client import CLIENT_ID
+
+# An installation's own SMTP server can deliver to these private domains.
+SPECIAL_USE_DOMAIN_NAMES.remove("local")
+SPECIAL_USE_DOMAIN_NAMES.remove("test")
 
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 
@@ -33,12 +40,18 @@ class TokenRequest(OAuthParameters):
     redirect_uri: str | None = None
 
 
-class RefreshRequest(OAuthParameters):
+class SessionRequest(OAuthParameters):
+    """The token identifies the client, so client_id can be omitted."""
+
+    client_id: str | None = CLIENT_ID
+
+
+class RefreshRequest(SessionRequest):
     grant_type: str | None = None
     refresh_token: str | None = None
 
 
-class LogoutRequest(OAuthParameters):
+class LogoutRequest(SessionRequest):
     token: str | None = None
 
 

@@ -30,6 +30,12 @@ async def test_refresh_issues_a_new_pair_of_tokens(client, tokens):
     assert (await get_profile(client, successor)).status_code == 200
 
 
+async def test_refresh_needs_no_client_id(client, tokens):
+    form = {"grant_type": "refresh_token", "refresh_token": tokens["refresh_token"]}
+
+    assert (await client.post("/auth/refresh", data=form)).status_code == 200
+
+
 async def test_refresh_token_is_stored_hashed(factory, tokens):
     [stored_token] = await factory.list_rows(RefreshToken)
 
@@ -93,6 +99,12 @@ async def test_logout_ends_the_session(client, tokens, token_type):
 
     assert response.status_code == 200
     assert get_oauth_error(await refresh_tokens(client, tokens)) == INVALID_GRANT
+    assert get_error(await get_profile(client, tokens)) == (401, "unauthenticated")
+
+
+async def test_logout_needs_no_client_id(client, tokens):
+    await client.post("/auth/logout", data={"token": tokens["refresh_token"]})
+
     assert get_error(await get_profile(client, tokens)) == (401, "unauthenticated")
 
 

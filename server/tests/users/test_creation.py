@@ -49,6 +49,11 @@ async def test_invalid_field_is_named_in_the_error(admin_client, field, value):
     assert list(response.json()["fieldErrors"]) == [field]
 
 
+@pytest.mark.parametrize("email", ["ada@campus.local", "ada@campus.test"])
+async def test_address_in_a_private_domain_is_accepted(admin_client, email):
+    assert (await send_new_user(admin_client, email=email)).status_code == 201
+
+
 async def test_member_of_any_organization_cannot_be_added(factory, admin_client):
     await factory.create_user(await factory.create_organization(), email=EMAIL)
 
