@@ -16,7 +16,7 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 
-from platen.errors import ApiError, ErrorCode
+from platen.errors import DatabaseUnavailableError
 
 POOL_SIZE = 10
 # Requests leave these free, so that events and sockets never queue behind them.
@@ -58,9 +58,9 @@ async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactor
         await engine.dispose()
 
 
-def report_unavailable_database(cause: Exception) -> ApiError:
+def report_unavailable_database(cause: Exception) -> DatabaseUnavailableError:
     logger.warning("database unavailable: %r", cause)
-    return ApiError(ErrorCode.SERVICE_UNAVAILABLE, "database unavailable")
+    return DatabaseUnavailableError()
 
 
 def create_connection_semaphore() -> asyncio.Semaphore:

@@ -6,7 +6,14 @@ from fastapi.responses import JSONResponse
 from pydantic_core import ErrorDetails
 from starlette.exceptions import HTTPException
 
-from platen.errors import STATUS_CODES, ApiError, ErrorCode, ErrorResponse
+from platen.errors import (
+    STATUS_CODES,
+    ApiError,
+    ErrorCode,
+    ErrorResponse,
+    ValidationFailedError,
+)
+from platen.schemas import NO_NUL_PATTERN
 
 # FastAPI raises any other status for a body that it cannot parse.
 FRAMEWORK_ERROR_CODES = {
@@ -40,11 +47,7 @@ async def handle_validation_error(
         format_field_path(detail["loc"]): format_field_error(detail)
         for detail in error.errors()
     }
-    message = f"invalid request fields: {', '.join(field_errors)}"
-    return await handle_api_error(
-        request,
-        ApiError(ErrorCode.VALIDATION_FAILED, message, field_errors=field_errors),
-    )
+    return await handle_api_error(request, ValidationFailedError(field_errors))
 
 
 def format_field_error(detail: ErrorDetails) -> str:
@@ -53,6 +56,8 @@ def format_field_error(detail: ErrorDetails) -> str:
     # FastAPI leaves a body unparsed unless its Content-Type is JSON.
     if isinstance(detail["input"], bytes):
         return "Content-Type must be application/json"
+    if detail.get("ctx", {}).get("pattern") == NO_NUL_PATTERN:
+        return "must not contain a NUL character"
     return detail["msg"]
 
 

@@ -100,3 +100,16 @@ class UnauthenticatedError(ApiError):
         super().__init__(
             ErrorCode.UNAUTHENTICATED, message, headers={"WWW-Authenticate": "Bearer"}
         )
+
+
+class ValidationFailedError(ApiError):
+    def __init__(self, field_errors: dict[str, str]) -> None:
+        message = "; ".join(f"{name}: {error}" for name, error in field_errors.items())
+        super().__init__(
+            ErrorCode.VALIDATION_FAILED, message, field_errors=field_errors
+        )
+
+
+class DatabaseUnavailableError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.SERVICE_UNAVAILABLE, "database unavailable")

@@ -6,10 +6,11 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 from pydantic.json_schema import models_json_schema
 
 from platen import health
-from platen.auth.pages import configure_sign_in_pages
+from platen.auth.error_pages import add_error_page_handlers
 from platen.auth.router import router as auth_router
 from platen.body_limit import BodyLimitMiddleware
 from platen.config import Settings, load_settings
@@ -77,7 +78,8 @@ def create_unconfigured_app() -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
-    configure_sign_in_pages(app)
+    app.mount("/auth/static", StaticFiles(packages=[("platen.auth", "static")]))
+    add_error_page_handlers(app)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLoggingMiddleware)

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 
-from platen.errors import ApiError, ErrorCode
+from platen.errors import ValidationFailedError
 from platen.schemas import ApiModel, Timestamp
 
 CURSOR_ADAPTER = TypeAdapter(tuple[Timestamp, UUID])
@@ -26,8 +26,6 @@ def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
     try:
         return CURSOR_ADAPTER.validate_json(urlsafe_b64decode(cursor))
     except ValueError as error:
-        raise ApiError(
-            ErrorCode.VALIDATION_FAILED,
-            "invalid request fields: cursor",
-            field_errors={"cursor": "must be the nextCursor of an earlier page"},
+        raise ValidationFailedError(
+            {"cursor": "must be the nextCursor of an earlier page"}
         ) from error

@@ -52,7 +52,9 @@ def normalize_timestamp(value: datetime) -> datetime:
 
 
 # PostgreSQL cannot store NUL. Pydantic itself refuses lone surrogates.
-Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
+NO_NUL_PATTERN = r"^[^\x00]*$"
+
+Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PATTERN)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(normalize_timestamp)]
 Version = Annotated[int, Field(ge=0, le=MAX_INTEGER)]
 # A PATCH field for a NOT NULL column. Input is validated as T, which refuses null,

@@ -7,6 +7,8 @@ from platen.body_limit import MAX_BODY_BYTES
 from platen.main import create_app
 from tests.support.responses import get_error
 from tests.support.server_process import find_free_port
+from tests.support.sign_in import AUTHORIZATION_QUERY
+from tests.support.task_actions import send_new_task
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -41,7 +43,17 @@ async def test_body_that_is_not_a_json_object_is_422(lead_client, content):
 async def test_unparsed_body_error_names_its_cause(lead_client, headers, expected):
     response = await lead_client.post("/tasks", content='{"title": }', headers=headers)
 
-    assert response.json()["fieldErrors"] == {"body": expected}
+    assert response.json() == {
+        "code": "validation_failed",
+        "message": f"body: {expected}",
+        "fieldErrors": {"body": expected},
+    }
+
+
+async def test_nul_character_is_named_in_the_message(lead_client, printer):
+    response = await send_new_task(lead_client, printer, title="Jam\0")
+
+    assert response.json()["message"] == "title: must not contain a NUL character"
 
 
 async def test_each_invalid_field_is_reported_by_its_json_name(lead_client):
@@ -82,11 +94,38 @@ async def test_endless_chunked_body_is_413(lead_client):
     assert get_error(response) == (413, "payload_too_large")
 
 
-async def test_unreachable_database_is_503(settings):
+@pytest.fixture
+async def client_without_database(settings):
     database_url = f"postgresql://127.0.0.1:{find_free_port()}/platen"
     app = create_app(settings.model_copy(update={"database_url": database_url}))
+    async with httpx.AsyncClient(
+        transport=httpx.ASGITransport(app), base_url=settings.public_url
+    ) as client:
+        yield client
 
-    async with httpx.AsyncClient(transport=httpx.ASGITransport(app)) as client:
-        response = await client.get(f"{settings.public_url}/health")
+
+@pytest.mark.parametrize("route", ["GET /health", "POST /auth/refresh"])
+async def test_unreachable_database_is_503(client_without_database, route):
+    response = await client_without_database.request(*route.split())
 
     assert get_error(response) == (503, "service_unavailable")
+
+
+@pytest.mark.parametrize(
+    "route",
+    [
+        "GET /auth/authorize",
+        "POST /auth/authorize",
+        "POST /auth/resend",
+        "POST /auth/verify",
+    ],
+)
+async def test_hosted_page_reports_an_unreachable_database_as_html(
+    client_without_database, route
+):
+    page = await client_without_database.request(
+        *route.split(), params=AUTHORIZATION_QUERY
+    )
+
+    assert page.status_code == 503
+    assert "<h1>Sign-in is unavailable</h1>" in page.text

@@ -5,10 +5,8 @@ from dataclasses import dataclass, field
 from datetime import timedelta
 from urllib.parse import urlsplit
 
-from authlib.oauth2 import OAuth2Error
-from fastapi import FastAPI, Request
+from fastapi import Request
 from fastapi.responses import HTMLResponse
-from fastapi.staticfiles import StaticFiles
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from platen.auth.models import AuthorizationRequest
@@ -88,10 +86,6 @@ def render_refused_code(
     return render_code_page(request, pending_request, error)
 
 
-async def render_invalid_request(request: Request, error: OAuth2Error) -> HTMLResponse:
-    return render_page(request, "invalid_request.html", FormError(str(error)))
-
-
 def render_page(
     request: Request, template_name: str, error: FormError | None, **values: object
 ) -> HTMLResponse:
@@ -128,8 +122,3 @@ def build_csp_source(redirect_uri: str) -> str:
     url = urlsplit(redirect_uri)
     is_web_url = url.scheme in {"http", "https"}
     return f"{url.scheme}://{url.netloc}" if is_web_url else f"{url.scheme}:"
-
-
-def configure_sign_in_pages(app: FastAPI) -> None:
-    app.mount("/auth/static", StaticFiles(packages=[("platen.auth", "static")]))
-    app.exception_handler(OAuth2Error)(render_invalid_request)

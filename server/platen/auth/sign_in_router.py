@@ -4,11 +4,12 @@ import logging
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, Form, Request, Response
+from fastapi import APIRouter, BackgroundTasks, Depends, Form, Request, Response
 from fastapi.responses import HTMLResponse
 from pydantic import TypeAdapter, ValidationError
 
 from platen.auth import pages, sign_in_codes
+from platen.auth.error_pages import convert_database_error
 from platen.auth.models import AuthorizationRequest
 from platen.auth.oauth_runner import OAuth, ValidAuthorizationQuery
 from platen.auth.rate_limits import RateLimitError
@@ -25,9 +26,11 @@ logger = logging.getLogger(__name__)
 router = APIRouter(
     prefix="/auth",
     default_response_class=HTMLResponse,
+    dependencies=[Depends(convert_database_error, scope="function")],
     responses={
         400: {"description": "The page, with an error", "content": HTML_CONTENT},
         429: {"description": "The page, with Retry-After", "content": HTML_CONTENT},
+        503: {"description": "Database unavailable", "content": HTML_CONTENT},
     },
 )
 

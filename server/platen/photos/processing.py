@@ -6,7 +6,7 @@ from io import BytesIO
 from PIL import ExifTags, Image, ImageOps
 
 from platen.body_limit import MAX_PHOTO_BYTES
-from platen.errors import ApiError, ErrorCode
+from platen.errors import ApiError, ErrorCode, ValidationFailedError
 from platen.photos.schemas import PhotoSize
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
@@ -34,11 +34,8 @@ def process_photo(content: bytes) -> ProcessedPhoto:
         raise _build_size_error() from error
     # Pillow raises each of these types for malformed data.
     except (IndexError, OSError, SyntaxError, ValueError) as error:
-        problem = f"must be a complete image: formats={','.join(ACCEPTED_FORMATS)}"
-        raise ApiError(
-            ErrorCode.VALIDATION_FAILED,
-            f"file {problem}",
-            field_errors={"file": problem},
+        raise ValidationFailedError(
+            {"file": f"must be a complete image: formats={','.join(ACCEPTED_FORMATS)}"}
         ) from error
 
 
