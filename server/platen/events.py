@@ -10,7 +10,7 @@ from pydantic import BaseModel, Field, TypeAdapter
 from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from platen.tasks.models import TaskPriority, TaskStatus
+from platen.tasks.models import Task, TaskPriority, TaskStatus
 
 EVENT_CHANNEL = "platen_events"
 
@@ -82,6 +82,12 @@ EVENT_ADAPTER = TypeAdapter[Event](Event)
 NOTIFY_PAYLOADS = select(
     func.pg_notify(EVENT_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
 )
+
+
+def copy_task_state(task: Task) -> PreviousTaskState:
+    return PreviousTaskState(
+        status=task.status, assignee_id=task.assignee_id, priority=task.priority
+    )
 
 
 async def publish_events(session: AsyncSession, *events: Event) -> None:

@@ -10,7 +10,7 @@ from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from platen.errors import ApiError, ErrorCode
-from platen.events import PrinterChanged, publish_events
+from platen.events import PrinterChanged, TaskChanged, copy_task_state, publish_events
 from platen.issues.models import Issue
 from platen.kiosks.queries import get_kiosk
 from platen.locks import lock_organization, lock_printer
@@ -50,6 +50,7 @@ async def update_printer(
         await get_kiosk(session, org_id, body.kiosk_id)
     if body.serial:
         await _require_unique_serial(session, printer, body.serial)
+    is_renamed = body.name not in (None, printer.name)
     previous_kiosk_id = printer.kiosk_id
     for name, value in body.get_changes().items():
         setattr(printer, name, value)
@@ -59,6 +60,8 @@ async def update_printer(
         # Its readings are refused, so it would go offline as soon as it is restored.
         printer.report_interval_seconds = None
     await publish_printer_changes(session, printer)
+    if is_renamed:
+        await _republish_unclosed_tasks(session, printer)
 
 
 async def delete_printer(session: AsyncSession, org_id: UUID, printer_id: UUID) -> None:
@@ -77,6 +80,18 @@ async def delete_printer(session: AsyncSession, org_id: UUID, printer_id: UUID) 
     printer.retired = True
     await session.execute(RESOLVE_ISSUES.where(Issue.printer_id == printer_id))
     await publish_printer_changes(session, printer)
+
+
+async def _republish_unclosed_tasks(session: AsyncSession, printer: Printer) -> None:
+    """Resend the task rows that embed the printer's name, at the same version."""
+    tasks = await session.scalars(
+        select(Task).where(Task.printer_id == printer.id, Task.closed_at.is_(None))
+    )
+    events = [
+        TaskChanged(org_id=task.org_id, task_id=task.id, previous=copy_task_state(task))
+        for task in tasks
+    ]
+    await publish_events(session, *events)
 
 
 async def _require_unique_serial(

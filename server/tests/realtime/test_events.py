@@ -87,6 +87,17 @@ async def test_viewer_is_told_of_a_new_photo(sockets, task, technician, lead_cli
     assert await socket.receive_event_types() == ["timeline.updated"]
 
 
+async def test_printer_rename_updates_the_rows_of_its_tasks(
+    sockets, printer, task, technician, admin_client
+):
+    socket = await sockets.subscribe(technician)
+
+    await admin_client.patch(f"/admin/printers/{printer.id}", json={"name": "Annex"})
+
+    rows = {event["type"]: event["data"] for event in await socket.receive_events()}
+    assert rows["task.updated"]["printerName"] == "Annex"
+
+
 async def test_no_event_reaches_another_organization(
     factory, sockets, printer, task, admin_client
 ):

@@ -13,12 +13,12 @@ SCOPE_FILTERS = {
 
 async def fetch_rows(client, path):
     items = (await client.get(path)).raise_for_status().json()["items"]
-    return {item["id"]: omit_printer_name(item) for item in items}
+    return {item["id"]: normalize_row(item) for item in items}
 
 
-def omit_printer_name(row):
-    """The app reads current printer names from its printer rows."""
-    return {key: value for key, value in row.items() if key != "printerName"}
+def normalize_row(row):
+    """Renaming a printer sends no event for its closed tasks, which are unbounded."""
+    return row | {"printerName": None} if row.get("closedAt") else row
 
 
 class Replica:
@@ -56,7 +56,7 @@ class Replica:
             elif change == "removed":
                 self.rows[record_type].pop(row["id"], None)
             elif record_type != "timeline":
-                self.rows[record_type][row["id"]] = omit_printer_name(row)
+                self.rows[record_type][row["id"]] = normalize_row(row)
 
     def derive_lists(self):
         lists = {name: self.rows[name] for name in ("printer", "notification")}
