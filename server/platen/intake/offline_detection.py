@@ -11,7 +11,7 @@ from platen.intake.conditions import list_recent_issues, record_conditions
 from platen.intake.interpretation import OFFLINE
 from platen.issues.models import Issue
 from platen.locks import select_for_update
-from platen.notifications.service import notify_printers_offline
+from platen.notifications.issue_alerts import notify_printers_offline
 from platen.printers.models import Printer
 from platen.printers.service import publish_printer_changes
 

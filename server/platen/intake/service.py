@@ -23,7 +23,7 @@ from platen.issues.models import IssueSource
 from platen.issues.schemas import IssueSummary
 from platen.issues.service import report_issue
 from platen.locks import select_for_update
-from platen.notifications.service import notify_issue_reported
+from platen.notifications.issue_alerts import notify_issue_reported
 from platen.printers.models import Printer
 from platen.printers.queries import build_serial_filter
 from platen.printers.service import publish_printer_changes, require_not_retired

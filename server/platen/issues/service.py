@@ -10,7 +10,7 @@ from platen.issues import codes
 from platen.issues.models import Issue, IssueSource, IssueState
 from platen.issues.schemas import IssueCreate
 from platen.locks import lock_printer
-from platen.notifications.service import notify_issue_reported
+from platen.notifications.issue_alerts import notify_issue_reported
 from platen.policy import Actor, require_permission
 from platen.printers.models import Printer
 from platen.printers.service import (

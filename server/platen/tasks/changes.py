@@ -4,8 +4,13 @@ from datetime import UTC, datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from platen.events import PreviousTaskState, TaskChanged, publish_events
-from platen.notifications.service import notify_task_changed
+from platen.events import (
+    PreviousTaskState,
+    TaskChanged,
+    copy_task_state,
+    publish_events,
+)
+from platen.notifications.task_alerts import notify_task_changed
 from platen.policy import Actor
 from platen.tasks.models import NoteKind, Task, TaskNote, TimelineAction
 from platen.tasks.state_machine import TARGET_STATUSES
@@ -33,9 +38,7 @@ async def apply_task_change(
     **column_values: object,
 ) -> None:
     """Set column_values on a locked task, then record and publish the change."""
-    previous = PreviousTaskState(
-        status=task.status, assignee_id=task.assignee_id, priority=task.priority
-    )
+    previous = copy_task_state(task)
     for column_name, value in column_values.items():
         setattr(task, column_name, value)
     task.status = TARGET_STATUSES.get(action, task.status)

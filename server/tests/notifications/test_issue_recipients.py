@@ -2,7 +2,10 @@
 
 import pytest
 
-from platen.notifications.service import notify_issue_reported, notify_printers_offline
+from platen.notifications.issue_alerts import (
+    notify_issue_reported,
+    notify_printers_offline,
+)
 from platen.tasks.models import TaskStatus
 from tests.support.notifications import get_titles_by_user
 

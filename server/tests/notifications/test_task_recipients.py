@@ -96,6 +96,19 @@ async def test_release_notifies_leads_while_self_claim_is_off(
     }
 
 
+async def test_lead_whose_task_is_released_gets_one_notification(
+    factory, organization, admin_client, printer, lead
+):
+    await factory.update(organization, self_claim=False)
+    task = await factory.create_task(printer, lead, lead, title="Fix tray")
+
+    await send_action(admin_client, task, "release")
+
+    assert await get_titles_by_user(factory, "assigned") == {
+        lead.id: ["Returned to the pool: Fix tray"]
+    }
+
+
 async def test_new_urgent_task_notifies_the_other_active_members(
     factory, organization, lead_client, printer, technician, admin
 ):
