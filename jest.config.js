@@ -27,6 +27,7 @@ const nativeProject = {
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/support/setup/libraryMocks.ts',
+    '<rootDir>/test/support/setup/listenerLimit.ts',
   ],
 };
 
