@@ -6,8 +6,8 @@ from random import Random
 from dev.samples import SampleEntry, SampleOrganization, SampleTask, load_past_work
 from platen.tasks.models import TaskPriority, TimelineAction
 
-NEWEST_AGE_MINUTES = 3 * 24 * 60
 MINUTES_PER_DAY = 24 * 60
+NEWEST_AGE_MINUTES = 3 * MINUTES_PER_DAY
 TASKS_PER_DAY = 3
 
 

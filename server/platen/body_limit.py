@@ -14,13 +14,13 @@ MAX_PHOTO_BYTES = 10 * 1024 * 1024
 PHOTO_UPLOAD_PATH = re.compile(r"/tasks/[^/]+/photos$")
 
 
-def get_body_limit(path: str, content_type: str) -> int:
+def _get_body_limit(path: str, content_type: str) -> int:
     if content_type.startswith("multipart/") and PHOTO_UPLOAD_PATH.search(path):
         return MAX_PHOTO_BYTES + MAX_BODY_BYTES
     return MAX_BODY_BYTES
 
 
-def require_size_within(byte_count: int, limit: int) -> None:
+def _require_size_within(byte_count: int, limit: int) -> None:
     if byte_count > limit:
         # FastAPI turns any other exception type into a 400 while it reads a body.
         raise HTTPException(413, f"request body too large: max_bytes={limit}")
@@ -36,15 +36,15 @@ class BodyLimitMiddleware:
             return
 
         headers = Headers(scope=scope)
-        limit = get_body_limit(scope["path"], headers.get("content-type", ""))
+        limit = _get_body_limit(scope["path"], headers.get("content-type", ""))
         received_bytes = 0
 
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
-            require_size_within(int(headers.get("content-length", 0)), limit)
+            _require_size_within(int(headers.get("content-length", 0)), limit)
             message = await receive()
             received_bytes += len(message.get("body", b""))
-            require_size_within(received_bytes, limit)
+            _require_size_within(received_bytes, limit)
             return message
 
         await self.app(scope, receive_within_limit, send)

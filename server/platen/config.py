@@ -52,9 +52,9 @@ def load_settings(settings_class: type[SettingsType]) -> SettingsType:
         raise SystemExit("\n".join(lines)) from None
 
 
-async def get_app_settings(request: Request) -> Settings:
+async def _get_app_settings(request: Request) -> Settings:
     settings: Settings = request.app.state.settings
     return settings
 
 
-AppSettings = Annotated[Settings, Depends(get_app_settings)]
+AppSettings = Annotated[Settings, Depends(_get_app_settings)]

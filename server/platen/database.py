@@ -58,7 +58,7 @@ async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactor
         await engine.dispose()
 
 
-def report_unavailable_database(cause: Exception) -> DatabaseUnavailableError:
+def _report_unavailable_database(cause: Exception) -> DatabaseUnavailableError:
     logger.warning("database unavailable: %r", cause)
     return DatabaseUnavailableError()
 
@@ -66,12 +66,12 @@ def report_unavailable_database(cause: Exception) -> DatabaseUnavailableError:
 def create_connection_semaphore() -> asyncio.Semaphore:
     """Return the FIFO queue in which requests wait for a pooled connection.
 
-    The pool itself lets new requests overtake waiting ones, which then time out.
+    The pool itself is not FIFO: new requests starve waiting ones until they time out.
     """
     return asyncio.Semaphore(POOL_SIZE - REALTIME_CONNECTION_COUNT)
 
 
-async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
+async def _open_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Commit if the route returns, and roll back if it raises."""
     state = request.app.state
     async with AsyncExitStack() as stack:
@@ -81,17 +81,17 @@ async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
             session = await stack.enter_async_context(state.session_factory())
             await session.connection()
         except CONNECTION_ERRORS as error:
-            raise report_unavailable_database(error) from error
+            raise _report_unavailable_database(error) from error
         try:
             yield session
             await session.commit()
         except ConnectionError as error:
-            raise report_unavailable_database(error) from error
+            raise _report_unavailable_database(error) from error
         except exc.DBAPIError as error:
             if error.connection_invalidated:
-                raise report_unavailable_database(error) from error
+                raise _report_unavailable_database(error) from error
             raise
 
 
 # The function scope commits before the response is sent.
-DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]
+DatabaseSession = Annotated[AsyncSession, Depends(_open_session, scope="function")]

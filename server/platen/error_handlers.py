@@ -24,7 +24,7 @@ FRAMEWORK_ERROR_CODES = {
 }
 
 
-async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+async def _handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
     body = ErrorResponse(
         code=error.code, message=error.message, field_errors=error.field_errors
     )
@@ -33,24 +33,24 @@ async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
     )
 
 
-async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+async def _handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
     code = FRAMEWORK_ERROR_CODES.get(error.status_code, ErrorCode.VALIDATION_FAILED)
-    return await handle_api_error(
+    return await _handle_api_error(
         request, ApiError(code, error.detail, headers=error.headers)
     )
 
 
-async def handle_validation_error(
+async def _handle_validation_error(
     request: Request, error: RequestValidationError
 ) -> JSONResponse:
     field_errors = {
-        format_field_path(detail["loc"]): format_field_error(detail)
+        _format_field_path(detail["loc"]): _format_field_error(detail)
         for detail in error.errors()
     }
-    return await handle_api_error(request, ValidationFailedError(field_errors))
+    return await _handle_api_error(request, ValidationFailedError(field_errors))
 
 
-def format_field_error(detail: ErrorDetails) -> str:
+def _format_field_error(detail: ErrorDetails) -> str:
     if detail["type"] == "json_invalid":
         return f"invalid JSON at offset {detail['loc'][-1]}: {detail['ctx']['error']}"
     # FastAPI leaves a body unparsed unless its Content-Type is JSON.
@@ -61,7 +61,7 @@ def format_field_error(detail: ErrorDetails) -> str:
     return detail["msg"]
 
 
-def format_field_path(location: tuple[str | int, ...]) -> str:
+def _format_field_path(location: tuple[str | int, ...]) -> str:
     """Format ("body", "trays", 0) as "trays.0", and a whole-body error as "body"."""
     source, *path = location
     # A JSON syntax error is located by a character offset instead of a field.
@@ -71,6 +71,6 @@ def format_field_path(location: tuple[str | int, ...]) -> str:
 
 
 def add_error_handlers(app: FastAPI) -> None:
-    app.exception_handler(ApiError)(handle_api_error)
-    app.exception_handler(HTTPException)(handle_http_error)
-    app.exception_handler(RequestValidationError)(handle_validation_error)
+    app.exception_handler(ApiError)(_handle_api_error)
+    app.exception_handler(HTTPException)(_handle_http_error)
+    app.exception_handler(RequestValidationError)(_handle_validation_error)

@@ -55,18 +55,18 @@ ROUTERS = (
 
 
 @asynccontextmanager
-async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-    async with run_realtime(app, app.state.settings):
+    async with run_realtime(app):
         yield
     await app.state.engine.dispose()
 
 
-def create_unconfigured_app() -> FastAPI:
+def _create_unconfigured_app() -> FastAPI:
     app = FastAPI(
         title="Platen",
         version=version("platen"),
-        lifespan=run_lifespan,
+        lifespan=_run_lifespan,
         responses={
             "4XX": {"model": ErrorResponse, "description": "Request refused"},
             503: {"model": ErrorResponse, "description": "Database unavailable"},
@@ -93,7 +93,7 @@ def create_app(
 ) -> FastAPI:
     configure_logging()
     settings = settings or load_settings(Settings)
-    app = create_unconfigured_app()
+    app = _create_unconfigured_app()
     app.state.settings = settings
     app.state.engine = create_database_engine(settings.database_url)
     app.state.session_factory = create_session_factory(app.state.engine)
@@ -107,7 +107,7 @@ def create_app(
 
 def build_openapi_schema() -> dict[str, object]:
     """Return the content of openapi.json, which needs no environment."""
-    schema = create_unconfigured_app().openapi()
+    schema = _create_unconfigured_app().openapi()
     _, socket_schema = models_json_schema(
         [(model, "serialization") for model in SOCKET_SCHEMAS],
         ref_template="#/components/schemas/{model}",

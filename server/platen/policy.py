@@ -98,7 +98,7 @@ def build_task_visibility_filter(actor: Actor) -> ColumnElement[bool]:
     return and_(in_organization, or_(*conditions))
 
 
-def is_action_permitted(
+def _is_action_permitted(
     action: TaskAction, permissions: frozenset[Permission], is_assignee: bool
 ) -> bool:
     """Decide for a task that the user can view, whatever its status."""
@@ -125,21 +125,21 @@ def is_action_permitted(
 def list_allowed_actions(actor: Actor, task: TaskState) -> tuple[TaskAction, ...]:
     if not can_view_task(actor, task):
         return ()
-    return compute_allowed_actions(
+    return _compute_allowed_actions(
         actor.permissions, task.status, task.assignee_id == actor.id
     )
 
 
 # Runs for every list row and event recipient, with few distinct arguments.
 @cache
-def compute_allowed_actions(
+def _compute_allowed_actions(
     permissions: frozenset[Permission], status: TaskStatus, is_assignee: bool
 ) -> tuple[TaskAction, ...]:
     return tuple(
         action
         for action in TaskAction
         if status in SOURCE_STATUSES[action]
-        and is_action_permitted(action, permissions, is_assignee)
+        and _is_action_permitted(action, permissions, is_assignee)
     )
 
 
@@ -153,12 +153,14 @@ def authorize_task_action(
     """
     if not can_view_task(actor, task):
         raise NotFoundError("task", task.id)
-    if not is_action_permitted(action, actor.permissions, is_assignee=True):
+    if not _is_action_permitted(action, actor.permissions, is_assignee=True):
         raise ApiError(ErrorCode.FORBIDDEN, f"missing permission: action={action}")
     require_not_closed(task)
     require_version(task, version)
     require_transition(task, action)
-    if not is_action_permitted(action, actor.permissions, task.assignee_id == actor.id):
+    if not _is_action_permitted(
+        action, actor.permissions, task.assignee_id == actor.id
+    ):
         raise ApiError(
             ErrorCode.FORBIDDEN,
             f"caller is not the assignee: task_id={task.id} action={action}",

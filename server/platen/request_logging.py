@@ -14,14 +14,14 @@ current_request_id = ContextVar("current_request_id", default="-")
 logger = logging.getLogger(__name__)
 
 
-def add_request_id(record: logging.LogRecord) -> bool:
+def _add_request_id(record: logging.LogRecord) -> bool:
     record.request_id = current_request_id.get()
     return True
 
 
 def configure_logging() -> None:
     handler = logging.StreamHandler()
-    handler.addFilter(add_request_id)
+    handler.addFilter(_add_request_id)
     logging.basicConfig(level=logging.INFO, format=LOG_FORMAT, handlers=[handler])
     # uvicorn's access log prints paths and query strings, which can hold tokens.
     logging.getLogger("uvicorn.access").disabled = True

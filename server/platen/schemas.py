@@ -43,7 +43,7 @@ class PatchModel(ApiModel):
         return self.model_dump(exclude_unset=True, by_alias=False)
 
 
-def normalize_timestamp(value: datetime) -> datetime:
+def _normalize_timestamp(value: datetime) -> datetime:
     if not MIN_TIMESTAMP <= value < MAX_TIMESTAMP:
         raise ValueError(
             f"year must be from {MIN_TIMESTAMP.year} to {MAX_TIMESTAMP.year - 1}"
@@ -55,7 +55,7 @@ def normalize_timestamp(value: datetime) -> datetime:
 NO_NUL_PATTERN = r"^[^\x00]*$"
 
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PATTERN)]
-Timestamp = Annotated[AwareDatetime, AfterValidator(normalize_timestamp)]
+Timestamp = Annotated[AwareDatetime, AfterValidator(_normalize_timestamp)]
 Version = Annotated[int, Field(ge=0, le=MAX_INTEGER)]
 # A PATCH field for a NOT NULL column. Input is validated as T, which refuses null,
 # so None is only ever the default of an omitted field.

@@ -19,7 +19,7 @@ class AccessTokenClaims:
     expires_at: datetime
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
+def _load_signing_key(settings: Settings) -> jwt.Key:
     secret = settings.secret_key.get_secret_value()
     return jwt.Key.from_secret(secret, SIGNING_ALGORITHM)
 
@@ -35,14 +35,14 @@ def create_access_token(
         "sid": str(session_id),
         "exp": datetime.now(UTC) + lifetime,
     }
-    return jwt.encode(payload, load_signing_key(settings))
+    return jwt.encode(payload, _load_signing_key(settings))
 
 
 def decode_access_token(settings: Settings, access_token: str) -> AccessTokenClaims:
     try:
         payload = jwt.decode(
             access_token,
-            load_signing_key(settings),
+            _load_signing_key(settings),
             options={"require": ["exp", "sid"]},
         )
     except jwt.InvalidTokenError as error:

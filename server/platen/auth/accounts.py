@@ -1,4 +1,4 @@
-"""Creates accounts. An account outlives its memberships."""
+"""Creates accounts. An account is kept when its membership is deleted."""
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession

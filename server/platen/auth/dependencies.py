@@ -75,9 +75,9 @@ async def authenticate_user(
 CurrentUser = Annotated[Actor, Depends(authenticate_user)]
 
 
-async def authenticate_admin(actor: CurrentUser) -> Actor:
+async def _authenticate_admin(actor: CurrentUser) -> Actor:
     require_permission(actor, Permission.MANAGE_ORGANIZATION)
     return actor
 
 
-CurrentAdmin = Annotated[Actor, Depends(authenticate_admin)]
+CurrentAdmin = Annotated[Actor, Depends(_authenticate_admin)]

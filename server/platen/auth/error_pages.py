@@ -24,18 +24,18 @@ async def convert_database_error() -> AsyncIterator[None]:
         raise SignInUnavailableError from error
 
 
-async def render_unavailable_page(
+async def _render_unavailable_page(
     request: Request, _error: SignInUnavailableError
 ) -> HTMLResponse:
     return render_page(request, "unavailable.html", UNAVAILABLE)
 
 
-async def render_invalid_request_page(
+async def _render_invalid_request_page(
     request: Request, error: OAuth2Error
 ) -> HTMLResponse:
     return render_page(request, "invalid_request.html", FormError(str(error)))
 
 
 def add_error_page_handlers(app: FastAPI) -> None:
-    app.exception_handler(OAuth2Error)(render_invalid_request_page)
-    app.exception_handler(SignInUnavailableError)(render_unavailable_page)
+    app.exception_handler(OAuth2Error)(_render_invalid_request_page)
+    app.exception_handler(SignInUnavailableError)(_render_unavailable_page)

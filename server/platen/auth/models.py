@@ -7,7 +7,7 @@ from authlib.oauth2.rfc6749 import AuthorizationCodeMixin, TokenMixin
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column
 
-from platen.models import Base
+from platen.models import Base, PrimaryKey
 
 
 class AppToken(TokenMixin):
@@ -25,7 +25,7 @@ class Account(Base):
 
     __tablename__ = "accounts"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    id: Mapped[PrimaryKey]
     email: Mapped[str] = mapped_column(unique=True)
     auth_subject: Mapped[str] = mapped_column(unique=True, default=lambda: uuid4().hex)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
@@ -38,7 +38,7 @@ class AuthSession(Base, AppToken):
 
     __tablename__ = "auth_sessions"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    id: Mapped[PrimaryKey]
     account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id"), index=True)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     expires_at: Mapped[datetime]
@@ -98,7 +98,7 @@ class SignInAttempt(Base):
 
     __tablename__ = "sign_in_attempts"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    id: Mapped[PrimaryKey]
     email: Mapped[str]
     limit_key: Mapped[str]
     expires_at: Mapped[datetime]

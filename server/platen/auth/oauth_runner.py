@@ -29,7 +29,7 @@ class OAuthRunner:
         return result
 
 
-async def create_oauth_runner(
+async def _create_oauth_runner(
     request: Request, session: DatabaseSession, settings: AppSettings
 ) -> OAuthRunner:
     store = TokenStore(session.sync_session, settings)
@@ -37,10 +37,10 @@ async def create_oauth_runner(
     return OAuthRunner(session, server)
 
 
-OAuth = Annotated[OAuthRunner, Depends(create_oauth_runner)]
+OAuth = Annotated[OAuthRunner, Depends(_create_oauth_runner)]
 
 
-async def validate_authorization_query(
+async def _validate_authorization_query(
     oauth: OAuth, query: Annotated[AuthorizationQuery, Query()]
 ) -> AuthorizationQuery:
     """Raise OAuth2Error unless the client, redirect URI, state and PKCE are valid."""
@@ -49,5 +49,5 @@ async def validate_authorization_query(
 
 
 ValidAuthorizationQuery = Annotated[
-    AuthorizationQuery, Depends(validate_authorization_query)
+    AuthorizationQuery, Depends(_validate_authorization_query)
 ]

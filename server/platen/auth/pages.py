@@ -34,19 +34,19 @@ MALFORMED_CODE = FormError("Enter the six digits from the email.")
 UNUSABLE_CODE = FormError("That code no longer works. Send a new one to try again.")
 
 
-def describe_rate_limit(retry_after: timedelta) -> FormError:
+def build_rate_limit_error(retry_after: timedelta) -> FormError:
     seconds = math.ceil(retry_after.total_seconds())
     delay = (
-        format_quantity(math.ceil(seconds / 3600), "hour")
+        _format_quantity(math.ceil(seconds / 3600), "hour")
         if seconds > 3600
-        else format_quantity(math.ceil(seconds / 60), "minute")
+        else _format_quantity(math.ceil(seconds / 60), "minute")
     )
     return FormError(
         f"Too many attempts. Try again in {delay}.", 429, {"Retry-After": str(seconds)}
     )
 
 
-def format_quantity(count: int, noun: str) -> str:
+def _format_quantity(count: int, noun: str) -> str:
     return f"{count} {noun}" if count == 1 else f"{count} {noun}s"
 
 
@@ -74,14 +74,14 @@ def render_code_page(
     )
 
 
-def render_refused_code(
+def render_refused_code_page(
     request: Request, pending_request: AuthorizationRequest
 ) -> HTMLResponse:
     """Ask for the code again or, if it is expired or exhausted, offer a new one."""
     remaining_attempts = count_remaining_attempts(pending_request)
     if remaining_attempts == 0:
         return render_email_page(request, pending_request.email, UNUSABLE_CODE)
-    remaining = format_quantity(remaining_attempts, "attempt")
+    remaining = _format_quantity(remaining_attempts, "attempt")
     error = FormError(f"That code is not right. {remaining} left.")
     return render_code_page(request, pending_request, error)
 
@@ -92,15 +92,15 @@ def render_page(
     html = TEMPLATES.get_template(template_name).render(
         query=request.query_params, error=error, **values
     )
-    headers = build_security_headers(request)
+    headers = _build_security_headers(request)
     if error is None:
         return HTMLResponse(html, headers=headers)
     return HTMLResponse(html, error.status_code, headers | error.headers)
 
 
-def build_security_headers(request: Request) -> dict[str, str]:
+def _build_security_headers(request: Request) -> dict[str, str]:
     # Browsers apply form-action to the redirect that follows a submission too.
-    redirect_sources = map(build_csp_source, get_app_client(request).redirect_uris)
+    redirect_sources = map(_build_csp_source, get_app_client(request).redirect_uris)
     directives = [
         "default-src 'none'",
         "style-src 'self'",
@@ -118,7 +118,7 @@ def build_security_headers(request: Request) -> dict[str, str]:
     }
 
 
-def build_csp_source(redirect_uri: str) -> str:
+def _build_csp_source(redirect_uri: str) -> str:
     url = urlsplit(redirect_uri)
     is_web_url = url.scheme in {"http", "https"}
     return f"{url.scheme}://{url.netloc}" if is_web_url else f"{url.scheme}:"

@@ -53,7 +53,7 @@ def record_attempt(session: AsyncSession, email: str, limit: RateLimit) -> None:
 
 
 async def reset_limits(session: AsyncSession, email: str) -> int:
-    """Forget the attempts of an address, and return how many there were."""
+    """Delete the attempts recorded for email, and return their count."""
     deleted_ids = await session.scalars(
         delete(SignInAttempt)
         .where(SignInAttempt.email == email)

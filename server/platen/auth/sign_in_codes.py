@@ -31,7 +31,7 @@ def parse_code(text: str) -> str | None:
     return digits if re.fullmatch(r"[0-9]{6}", digits) else None
 
 
-def hash_code(
+def _hash_code(
     settings: Settings, query: AuthorizationQuery, request_id: UUID, code: str
 ) -> str:
     """Compute an HMAC that binds the code to one request and its OAuth parameters."""
@@ -59,7 +59,7 @@ async def issue_code(
         account_id=await session.scalar(
             select(Account.id).where(Account.email == email)
         ),
-        sign_in_code_hash=hash_code(settings, query, request_id, code),
+        sign_in_code_hash=_hash_code(settings, query, request_id, code),
         expires_at=datetime.now(UTC) + CODE_LIFETIME,
     )
     session.add(pending_request)
@@ -96,7 +96,7 @@ async def redeem_code(
     await enforce_limit(session, pending_request.email, WRONG_CODE_LIMIT)
     if count_remaining_attempts(pending_request) == 0:
         return None
-    code_hash = hash_code(settings, query, pending_request.id, code)
+    code_hash = _hash_code(settings, query, pending_request.id, code)
     is_match = hmac.compare_digest(code_hash, pending_request.sign_in_code_hash)
     if not is_match or pending_request.account_id is None:
         pending_request.wrong_code_count += 1

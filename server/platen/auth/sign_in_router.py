@@ -54,14 +54,14 @@ async def request_sign_in_code(
     try:
         email = EMAIL_ADAPTER.validate_python(email)
         pending_request, code = await sign_in_codes.issue_code(
-            session, settings, query, email, get_client_ip(request)
+            session, settings, query, email, _get_client_ip(request)
         )
     except ValidationError:
         return pages.render_email_page(request, email, pages.MALFORMED_EMAIL)
     except RateLimitError as error:
-        form_error = pages.describe_rate_limit(error.retry_after)
+        form_error = pages.build_rate_limit_error(error.retry_after)
         return pages.render_email_page(request, email, form_error)
-    background_tasks.add_task(send_code, request, pending_request, code)
+    background_tasks.add_task(_send_code, request, pending_request, code)
     return pages.render_code_page(request, pending_request)
 
 
@@ -79,13 +79,13 @@ async def resend_sign_in_code(
         return pages.render_email_page(request, error=pages.UNUSABLE_CODE)
     try:
         pending_request, code = await sign_in_codes.issue_code(
-            session, settings, query, previous_request.email, get_client_ip(request)
+            session, settings, query, previous_request.email, _get_client_ip(request)
         )
     except RateLimitError as error:
-        form_error = pages.describe_rate_limit(error.retry_after)
+        form_error = pages.build_rate_limit_error(error.retry_after)
         return pages.render_code_page(request, previous_request, form_error)
     await session.delete(previous_request)
-    background_tasks.add_task(send_code, request, pending_request, code)
+    background_tasks.add_task(_send_code, request, pending_request, code)
     return pages.render_code_page(request, pending_request, is_resend=True)
 
 
@@ -110,21 +110,21 @@ async def verify_sign_in_code(
             session, settings, query, pending_request, digits
         )
     except RateLimitError as error:
-        form_error = pages.describe_rate_limit(error.retry_after)
+        form_error = pages.build_rate_limit_error(error.retry_after)
         return pages.render_code_page(request, pending_request, form_error)
     if account is None:
-        return pages.render_refused_code(request, pending_request)
+        return pages.render_refused_code_page(request, pending_request)
     return await oauth.call_server(
         lambda server: server.authorize_account(query, account)
     )
 
 
-def get_client_ip(request: Request) -> str:
+def _get_client_ip(request: Request) -> str:
     # A connection over a Unix socket has no client address.
     return request.client.host if request.client else "unknown"
 
 
-async def send_code(
+async def _send_code(
     request: Request, pending_request: AuthorizationRequest, code: str
 ) -> None:
     """Mail the code after the response, whose timing must not reveal an account."""

@@ -26,7 +26,7 @@ from platen.locks import select_for_update
 AUTHORIZATION_CODE_LIFETIME = timedelta(minutes=5)
 SESSION_LIFETIME = timedelta(days=30)
 
-LOCK_LIVE_SESSION = select_for_update(AuthSession).where(
+LOCK_VALID_SESSION = select_for_update(AuthSession).where(
     AuthSession.revoked_at.is_(None), AuthSession.expires_at > func.now()
 )
 
@@ -85,12 +85,12 @@ class TokenStore:
         except UnauthenticatedError:
             return None
         return self._session.scalar(
-            LOCK_LIVE_SESSION.where(AuthSession.id == claims.session_id)
+            LOCK_VALID_SESSION.where(AuthSession.id == claims.session_id)
         )
 
     def lock_session_by_refresh_token(self, refresh_token: str) -> AuthSession | None:
         return self._session.scalar(
-            LOCK_LIVE_SESSION.join(RefreshToken).where(
+            LOCK_VALID_SESSION.join(RefreshToken).where(
                 RefreshToken.token_hash == hash_token(refresh_token)
             )
         )

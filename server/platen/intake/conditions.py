@@ -1,4 +1,4 @@
-"""Keeps a locked printer's issues in step with the conditions that it shows."""
+"""Synchronizes a locked printer's issues with the conditions that it reports."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field

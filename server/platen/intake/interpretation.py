@@ -29,12 +29,12 @@ TONER_LOW = Condition(codes.TONER_LOW, "Toner low")
 TONER_EMPTY = Condition(codes.TONER_LOW, "Toner empty", is_depleted=True)
 
 # Names without separators, and their PrtMarkerSuppliesTypeTC numbers (RFC 3805).
-_TONER_TYPE_NAMES = {"toner", "ink", "inkcartridge", "tonercartridge"}
-_TONER_TYPE_NUMBERS = {"3", "5", "6", "21"}
+TONER_TYPE_NAMES = {"toner", "ink", "inkcartridge", "tonercartridge"}
+TONER_TYPE_NUMBERS = {"3", "5", "6", "21"}
 
-_CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z])")
-_SEVERITY_SUFFIX = re.compile(r"-(report|warning|error)$")
-_CONDITIONS_AT_ANY_SEVERITY = {
+CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z])")
+SEVERITY_SUFFIX = re.compile(r"-(report|warning|error)$")
+CONDITIONS_AT_ANY_SEVERITY = {
     "toner-low": TONER_LOW,
     "toner-empty": TONER_EMPTY,
     "marker-supply-low": TONER_LOW,
@@ -44,7 +44,7 @@ _CONDITIONS_AT_ANY_SEVERITY = {
     "offline": OFFLINE,
     "shutdown": OFFLINE,
 }
-_CONDITIONS_AT_ERROR_SEVERITY = {
+CONDITIONS_AT_ERROR_SEVERITY = {
     "media-low": PAPER_LOW,
     "media-empty": PAPER_EMPTY,
     "media-needed": PAPER_EMPTY,
@@ -118,7 +118,7 @@ def _is_toner(supply: Supply) -> bool:
     if supply.type is None:
         return False
     type_name = re.sub(r"[^a-z]", "", supply.type.lower())
-    return type_name in _TONER_TYPE_NAMES or supply.type in _TONER_TYPE_NUMBERS
+    return type_name in TONER_TYPE_NAMES or supply.type in TONER_TYPE_NUMBERS
 
 
 def _interpret_level(
@@ -130,14 +130,14 @@ def _interpret_level(
 
 
 def _interpret_state_reason(raw_reason: str) -> Condition | None:
-    words = re.findall(r"[a-z0-9.]+", _CAMEL_CASE_BOUNDARY.sub("-", raw_reason).lower())
+    words = re.findall(r"[a-z0-9.]+", CAMEL_CASE_BOUNDARY.sub("-", raw_reason).lower())
     reason = "-".join(words)
-    keyword = _SEVERITY_SUFFIX.sub("", reason)[:MAX_CODE_LENGTH]
+    keyword = SEVERITY_SUFFIX.sub("", reason)[:MAX_CODE_LENGTH]
     if "jam" in words or "jammed" in words:
         return PAPER_JAM
-    if keyword in _CONDITIONS_AT_ANY_SEVERITY:
-        return _CONDITIONS_AT_ANY_SEVERITY[keyword]
+    if keyword in CONDITIONS_AT_ANY_SEVERITY:
+        return CONDITIONS_AT_ANY_SEVERITY[keyword]
     if not reason.endswith("-error"):
         return None
     other_error = Condition(keyword, f"Printer error: {keyword.replace('-', ' ')}")
-    return _CONDITIONS_AT_ERROR_SEVERITY.get(keyword, other_error)
+    return CONDITIONS_AT_ERROR_SEVERITY.get(keyword, other_error)

@@ -1,16 +1,12 @@
-"""Intake keys: creation, revocation and authentication. Only a hash is stored."""
+"""Lists, creates and revokes intake keys. Only a key's hash and prefix are stored."""
 
 import secrets
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from platen.database import DatabaseSession
-from platen.errors import NotFoundError, UnauthenticatedError
+from platen.errors import NotFoundError
 from platen.hashing import hash_token
 from platen.intake.models import IntakeKey
 from platen.intake.schemas import CreatedIntakeKey, IntakeKeyCreate, IntakeKeySummary
@@ -22,9 +18,6 @@ KEY_MARKER = "platen_"
 KEY_RANDOM_BYTES = 24
 KEY_PREFIX_LENGTH = len(KEY_MARKER) + 6
 
-SELECT_KEY_BY_HASH = select(IntakeKey).where(
-    IntakeKey.key_hash == bindparam("key_hash")
-)
 SELECT_KEY_SUMMARIES = select(
     IntakeKey.id,
     IntakeKey.name,
@@ -74,20 +67,3 @@ async def revoke_intake_key(session: AsyncSession, org_id: UUID, key_id: UUID) -
     )
     if deleted_id is None:
         raise NotFoundError("intake key", key_id)
-
-
-async def authenticate_intake_key(
-    credentials: Annotated[
-        HTTPAuthorizationCredentials, Depends(HTTPBearer(scheme_name="IntakeKey"))
-    ],
-    session: DatabaseSession,
-) -> IntakeKey:
-    intake_key = await session.scalar(
-        SELECT_KEY_BY_HASH, {"key_hash": hash_token(credentials.credentials)}
-    )
-    if intake_key is None:
-        raise UnauthenticatedError("intake key is unknown or revoked")
-    return intake_key
-
-
-CurrentIntakeKey = Annotated[IntakeKey, Depends(authenticate_intake_key)]

@@ -7,7 +7,7 @@ from fastapi import APIRouter
 from platen.auth.dependencies import CurrentAdmin
 from platen.database import DatabaseSession
 from platen.intake import keys, service
-from platen.intake.keys import CurrentIntakeKey
+from platen.intake.dependencies import CurrentIntakeKey
 from platen.intake.schemas import (
     CreatedIntakeKey,
     IntakeKeyCreate,

@@ -15,19 +15,19 @@ MAX_CODE_LENGTH = 64
 MAX_REPORT_INTERVAL_SECONDS = 7 * 24 * 60 * 60
 
 
-def normalize_code(code: str) -> str | None:
+def _normalize_code(code: str) -> str | None:
     # Lowercasing can lengthen text that is not ASCII.
     return code.lower()[:MAX_CODE_LENGTH] or None
 
 
-def split_keywords(value: object) -> object:
+def _split_keywords(value: object) -> object:
     """IPP clients give a lone keyword, or comma-separated ones, as one string."""
     return value.split(",") if isinstance(value, str) else value
 
 
 Keyword = Annotated[Text, Field(max_length=255)]
 IssueCode = Annotated[
-    Text, Field(max_length=MAX_CODE_LENGTH), AfterValidator(normalize_code)
+    Text, Field(max_length=MAX_CODE_LENGTH), AfterValidator(_normalize_code)
 ]
 
 
@@ -57,7 +57,7 @@ class Reading(IntakeModel):
     """Raw IPP or Printer MIB values. An omitted or null field changes nothing."""
 
     serial: Serial
-    state_reasons: Annotated[list[Keyword] | None, BeforeValidator(split_keywords)] = (
+    state_reasons: Annotated[list[Keyword] | None, BeforeValidator(_split_keywords)] = (
         None
     )
     supplies: list[Supply] | None = None

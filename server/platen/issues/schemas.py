@@ -11,13 +11,13 @@ from platen.issues.models import IssueSource, IssueState
 from platen.schemas import ApiModel, Text
 
 
-def collapse_whitespace(text: str) -> str:
+def _collapse_whitespace(text: str) -> str:
     return re.sub(r"\s+", " ", text)
 
 
 # Reports that differ only in spacing are the same issue.
 SummaryText = Annotated[
-    Text, Field(min_length=3, max_length=200), AfterValidator(collapse_whitespace)
+    Text, Field(min_length=3, max_length=200), AfterValidator(_collapse_whitespace)
 ]
 
 

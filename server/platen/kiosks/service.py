@@ -26,7 +26,7 @@ async def create_kiosk(
 async def update_kiosk(
     session: AsyncSession, actor: Actor, kiosk_id: UUID, body: KioskUpdate
 ) -> ManagedKiosk:
-    kiosk = await lock_kiosk(session, actor.org_id, kiosk_id)
+    kiosk = await _lock_kiosk(session, actor.org_id, kiosk_id)
     for name, value in body.get_changes().items():
         setattr(kiosk, name, value)
     if session.is_modified(kiosk):
@@ -35,13 +35,13 @@ async def update_kiosk(
 
 
 async def delete_kiosk(session: AsyncSession, actor: Actor, kiosk_id: UUID) -> None:
-    kiosk = await lock_kiosk(session, actor.org_id, kiosk_id)
+    kiosk = await _lock_kiosk(session, actor.org_id, kiosk_id)
     await detach_kiosk_printers(session, kiosk.id)
     # The deletion cascades to the kiosk's intake keys, which revokes them.
     await session.delete(kiosk)
 
 
-async def lock_kiosk(session: AsyncSession, org_id: UUID, kiosk_id: UUID) -> Kiosk:
+async def _lock_kiosk(session: AsyncSession, org_id: UUID, kiosk_id: UUID) -> Kiosk:
     """Load a kiosk under the organization lock, so that nothing attaches to it."""
     await lock_organization(session, org_id)
     return await get_kiosk(session, org_id, kiosk_id)

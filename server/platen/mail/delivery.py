@@ -1,4 +1,4 @@
-"""Sends a job's mail, so that one refused address does not hold up the others."""
+"""Sends a job's mail, so that one refused address does not block the others."""
 
 import logging
 

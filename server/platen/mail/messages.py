@@ -19,7 +19,7 @@ ROLE_LABELS = {
     Role.ADMIN: "an administrator",
 }
 
-_environment = Environment(
+TEMPLATES = Environment(
     loader=PackageLoader("platen.mail"),
     autoescape=select_autoescape(),
     undefined=StrictUndefined,
@@ -77,6 +77,6 @@ def _render_mail(template_name: str, to: str, subject: str, **values: object) ->
     return Mail(
         to=to,
         subject=subject,
-        text=_environment.get_template(f"{template_name}.txt").render(context),
-        html=_environment.get_template(f"{template_name}.html").render(context),
+        text=TEMPLATES.get_template(f"{template_name}.txt").render(context),
+        html=TEMPLATES.get_template(f"{template_name}.html").render(context),
     )

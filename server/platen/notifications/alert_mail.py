@@ -69,10 +69,10 @@ async def send_alert_mail(
         alerts = [Alert(row.title, row.printer_name, row.location) for row in rows]
         mail = build_alerts_mail(rows[0].email, rows[0].organization_name, alerts)
         if await attempt_delivery(mail_sender, mail):
-            await mark_emailed(session_factory, user_id, [row.id for row in rows])
+            await _mark_emailed(session_factory, user_id, [row.id for row in rows])
 
 
-async def mark_emailed(
+async def _mark_emailed(
     session_factory: SessionFactory, user_id: UUID, notification_ids: list[UUID]
 ) -> None:
     async with session_factory.begin() as session:

@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, tuple_, update
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from platen.errors import NotFoundError
 from platen.notifications.models import Notification
 from platen.notifications.schemas import NotificationPage, NotificationSummary
-from platen.pagination import PageQuery, decode_cursor, encode_cursor
+from platen.pagination import PageQuery, fetch_page
 from platen.policy import Actor
 from platen.printers.models import Printer
 
@@ -27,25 +27,18 @@ SELECT_NOTIFICATION_SUMMARIES = select(
 async def list_notifications(
     session: AsyncSession, actor: Actor, page: PageQuery
 ) -> NotificationPage:
-    statement = (
-        SELECT_NOTIFICATION_SUMMARIES.where(Notification.user_id == actor.id)
-        .order_by(Notification.created_at.desc(), Notification.id.desc())
-        .limit(page.limit + 1)
+    rows, next_cursor = await fetch_page(
+        session,
+        SELECT_NOTIFICATION_SUMMARIES.where(Notification.user_id == actor.id),
+        page,
+        sort_key=(Notification.created_at, Notification.id),
     )
-    if page.cursor:
-        sort_key = tuple_(Notification.created_at, Notification.id)
-        statement = statement.where(sort_key < decode_cursor(page.cursor))
-    rows = (await session.execute(statement)).all()
-    items = [NotificationSummary.model_validate(row) for row in rows[: page.limit]]
-    has_next_page = len(rows) > page.limit
     unread_count = await session.scalars(
         select(func.count()).where(Notification.user_id == actor.id, ~Notification.read)
     )
     return NotificationPage(
-        items=items,
-        next_cursor=(
-            encode_cursor(items[-1].created_at, items[-1].id) if has_next_page else None
-        ),
+        items=[NotificationSummary.model_validate(row) for row in rows],
+        next_cursor=next_cursor,
         unread_count=unread_count.one(),
     )
 

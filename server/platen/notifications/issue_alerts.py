@@ -17,10 +17,10 @@ from platen.users.models import Permission
 async def notify_issue_reported(
     session: AsyncSession, issue: Issue, actor_id: UUID | None = None
 ) -> None:
-    issues_by_user = await group_issues_by_recipient(session, [issue], actor_id)
+    issues_by_user = await _group_issues_by_recipient(session, [issue], actor_id)
     await store_notifications(
         session,
-        [build_issue_notification(user_id, issue) for user_id in issues_by_user],
+        [_build_issue_notification(user_id, issue) for user_id in issues_by_user],
     )
 
 
@@ -28,15 +28,15 @@ async def notify_printers_offline(
     session: AsyncSession, issues: Sequence[Issue]
 ) -> None:
     """Send each recipient one notification for an organization's offline issues."""
-    issues_by_user = await group_issues_by_recipient(session, issues, None)
+    issues_by_user = await _group_issues_by_recipient(session, issues, None)
     notifications = [
-        build_offline_notification(user_id, user_issues)
+        _build_offline_notification(user_id, user_issues)
         for user_id, user_issues in issues_by_user.items()
     ]
     await store_notifications(session, notifications)
 
 
-async def group_issues_by_recipient(
+async def _group_issues_by_recipient(
     session: AsyncSession, issues: Sequence[Issue], actor_id: UUID | None
 ) -> dict[UUID, list[Issue]]:
     """An issue concerns leads, and users with an active task on its printer."""
@@ -60,7 +60,7 @@ async def group_issues_by_recipient(
     return issues_by_user
 
 
-def build_issue_notification(user_id: UUID, issue: Issue) -> Notification:
+def _build_issue_notification(user_id: UUID, issue: Issue) -> Notification:
     return Notification(
         org_id=issue.org_id,
         user_id=user_id,
@@ -71,9 +71,9 @@ def build_issue_notification(user_id: UUID, issue: Issue) -> Notification:
     )
 
 
-def build_offline_notification(user_id: UUID, issues: Sequence[Issue]) -> Notification:
+def _build_offline_notification(user_id: UUID, issues: Sequence[Issue]) -> Notification:
     if len(issues) == 1:
-        return build_issue_notification(user_id, issues[0])
+        return _build_issue_notification(user_id, issues[0])
     return Notification(
         org_id=issues[0].org_id,
         user_id=user_id,

@@ -14,7 +14,7 @@ from platen.policy import Actor
 from platen.tasks.models import Task, TaskPriority, TaskStatus
 from platen.users.models import Permission
 
-PRIORITY_HEADLINES = {
+PRIORITY_TITLE_PREFIXES = {
     TaskPriority.URGENT: "Now urgent",
     TaskPriority.HIGH: "Now high priority",
     TaskPriority.NORMAL: "Now normal priority",
@@ -27,7 +27,7 @@ class TaskAlert:
     """An alert for one user, or for every member with any of the permissions."""
 
     kind: NotificationKind
-    headline: str
+    title_prefix: str
     user_id: UUID | None = None
     permissions: Set[Permission] = frozenset()
 
@@ -41,8 +41,8 @@ async def notify_task_changed(
 ) -> None:
     """Notify everyone whom a write concerns. previous is None for a new task."""
     alerts = [
-        *build_assignment_alerts(actor, task, previous),
-        *build_priority_alerts(task, previous),
+        *_build_assignment_alerts(actor, task, previous),
+        *_build_priority_alerts(task, previous),
     ]
     if not alerts:
         return
@@ -56,17 +56,19 @@ async def notify_task_changed(
             org_id=task.org_id,
             user_id=recipient.id,
             kind=alert.kind,
-            title=f"{alert.headline}: {task.title}",
+            title=f"{alert.title_prefix}: {task.title}",
             task_id=task.id,
             printer_id=task.printer_id,
         )
         for recipient in recipients
-        for alert in select_alerts(alerts, recipient)
+        for alert in _select_alerts(alerts, recipient)
     ]
     await store_notifications(session, notifications)
 
 
-def select_alerts(alerts: Sequence[TaskAlert], recipient: Recipient) -> list[TaskAlert]:
+def _select_alerts(
+    alerts: Sequence[TaskAlert], recipient: Recipient
+) -> list[TaskAlert]:
     """Return the recipient's first alert of each kind that they have enabled."""
     alerts_by_kind: dict[NotificationKind, TaskAlert] = {}
     for alert in alerts:
@@ -75,7 +77,7 @@ def select_alerts(alerts: Sequence[TaskAlert], recipient: Recipient) -> list[Tas
     return list(alerts_by_kind.values())
 
 
-def build_assignment_alerts(
+def _build_assignment_alerts(
     actor: Actor, task: Task, previous: PreviousTaskState | None
 ) -> Iterator[TaskAlert]:
     kind = NotificationKind.ASSIGNED
@@ -87,8 +89,8 @@ def build_assignment_alerts(
     if task.assignee_id not in (None, actor.id):
         yield TaskAlert(kind, "Assigned to you", task.assignee_id)
     if previous_assignee_id not in (None, actor.id):
-        headline = "Reassigned" if task.assignee_id else "Returned to the pool"
-        yield TaskAlert(kind, headline, previous_assignee_id)
+        title_prefix = "Reassigned" if task.assignee_id else "Returned to the pool"
+        yield TaskAlert(kind, title_prefix, previous_assignee_id)
     is_self_claim_on = Permission.CLAIM_TASKS in actor.permissions
     if task.assignee_id is None and not is_self_claim_on:
         yield TaskAlert(
@@ -96,16 +98,16 @@ def build_assignment_alerts(
         )
 
 
-def build_priority_alerts(
+def _build_priority_alerts(
     task: Task, previous: PreviousTaskState | None
 ) -> Iterator[TaskAlert]:
     if previous and previous.priority is not task.priority:
         yield TaskAlert(
             NotificationKind.PRIORITY_CHANGE,
-            PRIORITY_HEADLINES[task.priority],
+            PRIORITY_TITLE_PREFIXES[task.priority],
             task.assignee_id,
         )
-    if is_open_and_urgent(task) and not (previous and is_open_and_urgent(previous)):
+    if _is_open_and_urgent(task) and not (previous and _is_open_and_urgent(previous)):
         yield TaskAlert(
             NotificationKind.NEW_URGENT,
             "Urgent",
@@ -113,5 +115,5 @@ def build_priority_alerts(
         )
 
 
-def is_open_and_urgent(task: Task | PreviousTaskState) -> bool:
+def _is_open_and_urgent(task: Task | PreviousTaskState) -> bool:
     return task.status is TaskStatus.OPEN and task.priority is TaskPriority.URGENT

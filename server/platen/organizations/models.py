@@ -17,7 +17,7 @@ class Feature(StrEnum):
     EMAIL_ALERTS = auto()
 
 
-def list_default_features() -> list[Feature]:
+def _list_default_features() -> list[Feature]:
     return [feature for feature in Feature if feature is not Feature.ISSUE_REPORTING]
 
 
@@ -32,7 +32,7 @@ class Organization(Base):
     self_claim: Mapped[bool] = mapped_column(default=True)
     max_active_per_tech: Mapped[int] = mapped_column(default=5)
     features: Mapped[list[Feature]] = mapped_column(
-        ARRAY(build_enum_type(Feature, "feature")), default=list_default_features
+        ARRAY(build_enum_type(Feature, "feature")), default=_list_default_features
     )
     last_task_number: Mapped[int] = mapped_column(default=1000)
     created_at: Mapped[InsertTime]

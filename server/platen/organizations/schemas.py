@@ -9,14 +9,14 @@ from platen.organizations.models import Feature
 from platen.schemas import ApiModel, Omittable, PatchModel, Text
 
 
-def normalize_features(features: list[Feature]) -> list[Feature]:
+def _normalize_features(features: list[Feature]) -> list[Feature]:
     """Remove repetitions and sort, so that equal sets are equal lists."""
     return [feature for feature in Feature if feature in features]
 
 
 OrganizationName = Annotated[Text, Field(min_length=1, max_length=120)]
 ActiveTaskLimit = Annotated[int, Field(ge=1, le=50)]
-FeatureList = Annotated[list[Feature], AfterValidator(normalize_features)]
+FeatureList = Annotated[list[Feature], AfterValidator(_normalize_features)]
 
 
 class OrganizationSettings(ApiModel):

@@ -1,4 +1,4 @@
-"""Pure, CPU-bound conversion of an upload to upright JPEGs without metadata."""
+"""Pure, CPU-bound conversion of an upload to auto-oriented JPEGs without metadata."""
 
 from dataclasses import dataclass
 from io import BytesIO
@@ -12,8 +12,8 @@ from platen.photos.schemas import PhotoSize
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 50_000_000
 # Phones cannot draw a bitmap that is much larger.
-FULL_BOUNDS = (4096, 4096)
-THUMBNAIL_BOUNDS = (480, 480)
+MAX_FULL_SIZE = (4096, 4096)
+MAX_THUMBNAIL_SIZE = (480, 480)
 JPEG_QUALITY = 85
 
 
@@ -41,7 +41,7 @@ def process_photo(content: bytes) -> ProcessedPhoto:
 
 def _encode_photo(image: Image.Image) -> ProcessedPhoto:
     thumbnail = image.copy()
-    thumbnail.thumbnail(THUMBNAIL_BOUNDS)
+    thumbnail.thumbnail(MAX_THUMBNAIL_SIZE)
     return ProcessedPhoto(
         width=image.width,
         height=image.height,
@@ -57,7 +57,7 @@ def _decode_image(content: bytes) -> Image.Image:
         # Only the header has been read so far.
         if source.width * source.height > MAX_PIXEL_COUNT:
             raise _build_size_error()
-        source.thumbnail(FULL_BOUNDS)
+        source.thumbnail(MAX_FULL_SIZE)
         pixels = source.convert("RGBA")
         orientation = source.getexif().get(ExifTags.Base.Orientation)
     # A new image inherits no EXIF, XMP or comment, and flattens transparency.

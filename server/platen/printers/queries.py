@@ -49,13 +49,17 @@ def build_serial_filter(org_id: UUID, serial: str) -> ColumnElement[bool]:
     )
 
 
-def build_printer_summary(row: RowMapping) -> PrinterSummary:
-    kiosk = row["kiosk_id"] and KioskSummary(
+def _build_kiosk_summary(row: RowMapping) -> KioskSummary:
+    return KioskSummary(
         id=row["kiosk_id"],
         name=row["kiosk_name"],
         location=row["kiosk_location"],
         notes=row["kiosk_notes"],
     )
+
+
+def build_printer_summary(row: RowMapping) -> PrinterSummary:
+    kiosk = _build_kiosk_summary(row) if row["kiosk_id"] else None
     status = compute_printer_status(
         retired=row["retired"],
         offline=row["offline"],

@@ -12,7 +12,8 @@ from platen.realtime.registry import SubscriberRegistry
 
 
 @asynccontextmanager
-async def run_realtime(app: FastAPI, settings: Settings) -> AsyncIterator[None]:
+async def run_realtime(app: FastAPI) -> AsyncIterator[None]:
+    settings: Settings = app.state.settings
     registry = SubscriberRegistry(app.state.session_factory)
     app.state.subscriber_registry = registry
     async with asyncio.TaskGroup() as tasks:

@@ -1,4 +1,4 @@
-"""The subscribers of one worker process, and the upkeep of their permissions."""
+"""The subscribers of one worker process, and the reloading of their permissions."""
 
 import asyncio
 from collections.abc import Collection
@@ -57,7 +57,7 @@ class SubscriberRegistry:
         self._is_receiving_events.set()
 
     def suspend(self) -> None:
-        """Close every socket, since it may miss events, and hold back new ones."""
+        """Close every socket, since it may miss events, and block new subscriptions."""
         self._is_receiving_events.clear()
         self._access_change_count += 1
         for subscriber in chain(*self._subscribers_by_organization.values()):

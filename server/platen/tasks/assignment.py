@@ -1,4 +1,4 @@
-"""Actions that change who holds a task, and the active task limit."""
+"""Actions that change a task's assignee, and the active task limit."""
 
 from uuid import UUID
 
@@ -32,7 +32,10 @@ async def claim_task(
     # and so that a user who is being deleted or disabled is left with no task.
     user = await session.scalar(LOCK_USER, {"id": actor.id, "org_id": actor.org_id})
     if user is None or not user.active:
-        raise ApiError(ErrorCode.NOT_AUTHORIZED, "membership ended during the request")
+        raise ApiError(
+            ErrorCode.NOT_AUTHORIZED,
+            f"membership ended during the request: user_id={actor.id}",
+        )
     task = await lock_task(session, actor.org_id, task_id)
     # No visibility check: a user who lost the race may be unable to view the task.
     require_permission(actor, Permission.CLAIM_TASKS)
@@ -94,7 +97,7 @@ async def release_user_tasks(
 async def require_assignable(
     session: AsyncSession, user: User, max_active_tasks: int
 ) -> None:
-    """Raise unless a locked user can hold one more task."""
+    """Raise unless a locked user is active and below max_active_tasks."""
     if not user.active:
         raise ApiError(
             ErrorCode.VALIDATION_FAILED,

@@ -49,7 +49,7 @@ async def create_task(session: AsyncSession, actor: Actor, request: TaskCreate) 
         await require_assignable(session, assignee, organization.max_active_per_tech)
     printer = await lock_printer(session, actor.org_id, request.printer_id)
     require_not_retired(printer)
-    require_task_quota(unclosed_task_count)
+    _require_task_quota(unclosed_task_count)
 
     organization.last_task_number += 1
     task = await session.scalar(
@@ -70,7 +70,7 @@ async def create_task(session: AsyncSession, actor: Actor, request: TaskCreate) 
     await record_task_change(session, actor, task, TimelineAction.CREATE, previous=None)
 
 
-def require_task_quota(unclosed_task_count: int) -> None:
+def _require_task_quota(unclosed_task_count: int) -> None:
     if unclosed_task_count >= MAX_UNCLOSED_TASKS:
         raise ApiError(
             ErrorCode.QUOTA_EXCEEDED,

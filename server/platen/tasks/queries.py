@@ -3,11 +3,11 @@
 from typing import Any, TypeAlias
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select, tuple_
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from platen.errors import NotFoundError
-from platen.pagination import decode_cursor, encode_cursor
+from platen.pagination import fetch_page
 from platen.policy import (
     Actor,
     build_task_visibility_filter,
@@ -54,9 +54,7 @@ SELECT_TASK = SELECT_TASK_SUMMARIES.where(IN_ORGANIZATION, Task.id == bindparam(
 SELECT_UNCLOSED = SELECT_TASK_SUMMARIES.where(
     IN_ORGANIZATION, Task.closed_at.is_(None)
 ).order_by(Task.priority, Task.due_at.nulls_last(), Task.created_at, Task.id)
-SELECT_CLOSED = SELECT_TASK_SUMMARIES.where(Task.closed_at.is_not(None)).order_by(
-    Task.closed_at.desc(), Task.id.desc()
-)
+SELECT_CLOSED = SELECT_TASK_SUMMARIES.where(Task.closed_at.is_not(None))
 SELECT_RECENT = SELECT_TASK_SUMMARIES.order_by(Task.created_at.desc()).limit(
     RECENT_TASK_COUNT
 )
@@ -113,18 +111,16 @@ async def list_closed_tasks(
         conditions.append(Task.closed_at >= query.closed_from)
     if query.closed_to:
         conditions.append(Task.closed_at < query.closed_to)
-    if query.cursor:
-        conditions.append(tuple_(Task.closed_at, Task.id) < decode_cursor(query.cursor))
 
-    statement = SELECT_CLOSED.where(*conditions).limit(query.limit + 1)
-    rows = (await session.execute(statement)).all()
-    page = TaskPage(
-        items=[build_task_summary(row, actor) for row in rows[: query.limit]]
+    rows, next_cursor = await fetch_page(
+        session,
+        SELECT_CLOSED.where(*conditions),
+        query,
+        sort_key=(Task.closed_at, Task.id),
     )
-    if len(rows) > query.limit:
-        last_row = rows[query.limit - 1]
-        page.next_cursor = encode_cursor(last_row.closed_at, last_row.id)
-    return page
+    return TaskPage(
+        items=[build_task_summary(row, actor) for row in rows], next_cursor=next_cursor
+    )
 
 
 async def list_recent_tasks(

@@ -34,7 +34,7 @@ class TaskScope(StrEnum):
 
 
 class TaskListQuery(PageQuery):
-    """Paging and filters apply to the history scope. Other scopes come whole."""
+    """Paging and filters apply to the history scope. Other scopes are not paged."""
 
     scope: TaskScope
     closed_from: Timestamp | None = Field(default=None, description="Inclusive")

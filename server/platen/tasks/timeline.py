@@ -15,7 +15,7 @@ from platen.tasks.schemas import NoteCreate, TimelineEntry
 from platen.users.models import User
 
 
-def select_user_name(user_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str]:
+def _select_user_name(user_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str]:
     return select(User.display_name).where(User.id == user_id).scalar_subquery()
 
 
@@ -24,13 +24,13 @@ SELECT_TIMELINE = (
         TaskNote.id,
         TaskNote.task_id,
         TaskNote.author_id,
-        select_user_name(TaskNote.author_id).label("author_name"),
+        _select_user_name(TaskNote.author_id).label("author_name"),
         TaskNote.kind,
         TaskNote.text,
         TaskNote.action,
         TaskNote.task_version,
         TaskNote.assignee_id,
-        select_user_name(TaskNote.assignee_id).label("assignee_name"),
+        _select_user_name(TaskNote.assignee_id).label("assignee_name"),
         TaskNote.priority,
         TaskNote.queued_at,
         TaskNote.created_at,
@@ -58,12 +58,12 @@ async def add_note(
 ) -> TimelineEntry:
     """Append a note. Its author's retry returns the stored entry."""
     task = await lock_task(session, actor.org_id, task_id)
-    if stored_entry := await find_own_note(session, actor, task_id, note.id):
+    if stored_entry := await _find_own_note(session, actor, task_id, note.id):
         return stored_entry
     if note.queued_at is None:
         authorize_task_action(actor, task, TaskAction.NOTE, note.version)
     else:
-        await authorize_queued_note(session, actor, task)
+        await _authorize_queued_note(session, actor, task)
 
     await session.execute(
         INSERT_NOTE,
@@ -79,14 +79,14 @@ async def add_note(
             "queued_at": note.queued_at,
         },
     )
-    entry = await find_own_note(session, actor, task_id, note.id)
+    entry = await _find_own_note(session, actor, task_id, note.id)
     if entry is None:
         raise ApiError(ErrorCode.ID_CONFLICT, f"note id is in use: id={note.id}")
     await publish_events(session, TimelineChanged(org_id=task.org_id, task_id=task.id))
     return entry
 
 
-async def find_own_note(
+async def _find_own_note(
     session: AsyncSession, actor: Actor, task_id: UUID, note_id: UUID
 ) -> TimelineEntry | None:
     result = await session.execute(
@@ -96,7 +96,7 @@ async def find_own_note(
     return TimelineEntry.model_validate(row._asdict()) if row else None
 
 
-async def authorize_queued_note(
+async def _authorize_queued_note(
     session: AsyncSession, actor: Actor, task: Task
 ) -> None:
     """Accept a note written offline from a viewer or from any former assignee."""

@@ -57,13 +57,13 @@ async def register_push_token(session: AsyncSession, actor: Actor, token: str) -
             set_={PushToken.user_id: actor.id, PushToken.created_at: func.now()},
         )
     )
-    surplus_tokens = (
+    excess_tokens = (
         select(PushToken.token)
         .where(PushToken.user_id == actor.id)
         .order_by(PushToken.created_at.desc())
         .offset(MAX_PUSH_TOKENS_PER_USER)
     )
-    await session.execute(delete(PushToken).where(PushToken.token.in_(surplus_tokens)))
+    await session.execute(delete(PushToken).where(PushToken.token.in_(excess_tokens)))
 
 
 async def unregister_push_token(

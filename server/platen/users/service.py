@@ -61,7 +61,7 @@ async def update_user(
     is_renamed = body.display_name not in (None, user.display_name)
     for name, value in body.get_changes().items():
         setattr(user, name, value)
-    await require_active_admin(session, actor.org_id)
+    await _require_active_admin(session, actor.org_id)
     if not user.active:
         await release_user_tasks(session, actor, user.id)
     # A name appears in every member's task rows, so all of them refetch.
@@ -78,7 +78,7 @@ async def delete_user(session: AsyncSession, actor: Actor, user_id: UUID) -> Non
     await session.execute(delete(PushToken).where(PushToken.user_id == user.id))
 
 
-async def require_active_admin(session: AsyncSession, org_id: UUID) -> None:
+async def _require_active_admin(session: AsyncSession, org_id: UUID) -> None:
     active_admin = exists().where(
         User.org_id == org_id, User.role == Role.ADMIN, User.active
     )
