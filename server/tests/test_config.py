@@ -49,5 +49,5 @@ def test_invalid_variable_is_named_without_its_value(monkeypatch, name, value):
     assert value not in str(exit_info.value)
 
 
-def test_public_url_loses_its_trailing_slash():
+def test_trailing_slash_is_removed_from_public_url():
     assert load_settings(Settings).public_url == "https://platen.example"

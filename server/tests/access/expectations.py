@@ -11,7 +11,7 @@ UNAUTHENTICATED = (401, "unauthenticated")
 NOT_AUTHORIZED = (403, "not_authorized")
 FORBIDDEN = (403, "forbidden")
 NOT_FOUND = (404, "not_found")
-# The sign-in routes ignore the bearer token, and refuse a made-up code or token.
+# The sign-in routes ignore the bearer token, and refuse an unknown code or token.
 INVALID_GRANT = "invalid grant"
 
 MEMBERS = {

@@ -14,7 +14,15 @@ from tests.access.records import (
 )
 from tests.support.responses import get_error, get_item_ids
 
-LIST_PATHS = ["/users", "/admin/users", "/admin/kiosks", "/notifications"]
+LIST_PATHS = [
+    "/users",
+    "/admin/users",
+    "/admin/kiosks",
+    "/admin/intake-keys",
+    "/admin/printers",
+    "/printers",
+    "/notifications",
+]
 
 
 @pytest.fixture

@@ -56,11 +56,14 @@ async def test_page_assets_are_served_by_the_server_itself(client):
     assert [(await client.get(path)).status_code for path in paths] == [200, 200]
 
 
-async def test_page_cannot_be_framed_or_cached(client):
-    headers = (await open_page(client)).headers
+async def test_page_cannot_be_framed(client):
+    policy = (await open_page(client)).headers["Content-Security-Policy"]
 
-    assert "frame-ancestors 'none'" in headers["Content-Security-Policy"]
-    assert headers["Cache-Control"] == "no-store"
+    assert "frame-ancestors 'none'" in policy
+
+
+async def test_page_is_not_cacheable(client):
+    assert (await open_page(client)).headers["Cache-Control"] == "no-store"
 
 
 async def test_content_security_policy_allows_the_redirect_to_the_app(client):

@@ -52,7 +52,9 @@ async def test_wrong_code_is_refused_with_the_remaining_attempts(
 
 
 @pytest.mark.parametrize("typed_code", ["", "12345", "1234567", "abcdef", "12345\x00"])
-async def test_malformed_code_costs_no_attempt(client, factory, code_page, typed_code):
+async def test_malformed_code_is_not_counted_as_an_attempt(
+    client, factory, code_page, typed_code
+):
     page = await submit_code(client, code_page, typed_code)
 
     [pending_request] = await factory.list_rows(AuthorizationRequest)

@@ -83,17 +83,25 @@ async def test_request_that_loses_its_connection_during_a_query_gets_503(
     assert get_error(await request) == UNAVAILABLE
 
 
-async def test_outage_closes_sockets_and_new_ones_receive_events(
+async def test_outage_closes_sockets(sockets, lead, interrupt_database):
+    socket = await sockets.subscribe(lead)
+
+    async with interrupt_database():
+        close_code = await wait_for_close_code(socket.connection)
+
+    assert close_code == CloseCode.TRY_AGAIN_LATER
+
+
+async def test_socket_opened_after_an_outage_receives_events(
     sockets, lead, server_client, interrupt_database
 ):
     old_socket = await sockets.subscribe(lead)
     async with interrupt_database():
-        close_code = await wait_for_close_code(old_socket.connection)
+        await wait_for_close_code(old_socket.connection)
         # As the app does before it reconnects.
         await server_client.get("/me")
 
     new_socket = await sockets.subscribe(lead)
     await server_client.patch("/admin/settings", json={"selfClaim": False})
 
-    assert close_code == CloseCode.TRY_AGAIN_LATER
     assert await new_socket.receive_event_types() == ["access.changed"]

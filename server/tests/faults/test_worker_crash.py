@@ -63,7 +63,7 @@ async def test_kill_keeps_acknowledged_writes_and_leaves_no_partial_write(
     client = await create_client(lead, server)
 
     async with session_factory.begin() as session:
-        # This lock holds the first task's transaction half-way until the kill.
+        # This lock blocks the first task's partly written transaction until the kill.
         await session.execute(select_for_update(Issue).filter_by(task_id=tasks[0].id))
         acknowledged_tasks = await complete_until_killed(server, client, tasks)
     async with session_factory.begin() as session:

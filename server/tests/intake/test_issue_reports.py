@@ -97,12 +97,16 @@ async def test_report_after_resolution_opens_a_new_issue(factory, printer, send_
     assert (body["state"], body["reportCount"]) == ("open", 1)
 
 
-async def test_issue_limit_refuses_new_issues_but_not_repeats(send_report, monkeypatch):
+@pytest.mark.parametrize(
+    ("code", "expected"), [("second", (422, "quota_exceeded")), ("first", (201, None))]
+)
+async def test_issue_limit_applies_only_to_a_new_issue(
+    send_report, monkeypatch, code, expected
+):
     monkeypatch.setattr(service, "MAX_OPEN_ISSUES_PER_PRINTER", 1)
     await send_report(code="first")
 
-    assert get_error(await send_report(code="second")) == (422, "quota_exceeded")
-    assert get_error(await send_report(code="first")) == (201, None)
+    assert get_error(await send_report(code=code)) == expected
 
 
 @pytest.mark.parametrize("summary", [" a ", "x" * 201, "Paper\0jam", None])

@@ -78,7 +78,7 @@ async def test_supply_issue_resolves_at_20_percent_without_a_state_reason(
     assert (await send_reading(**reading))["status"] == expected_status
 
 
-async def test_supply_that_runs_out_says_so_in_its_summary(factory, send_reading):
+async def test_depleted_supply_updates_the_issue_summary(factory, send_reading):
     await send_reading(toner_pct=9)
     await send_reading(toner_pct=0)
 
@@ -86,7 +86,7 @@ async def test_supply_that_runs_out_says_so_in_its_summary(factory, send_reading
     assert issue.summary == "Toner empty"
 
 
-async def test_supply_that_runs_out_alerts_exactly_once_more(factory, send_reading):
+async def test_depleted_supply_alerts_exactly_once_more(factory, send_reading):
     for toner_pct in (9, 5, 0, 0, 1, 0):
         await send_reading(toner_pct)
 

@@ -36,7 +36,7 @@ async def test_pending_mail_is_sent_once(smtp_server, run_mail_job):
     assert sorted(smtp_server.list_recipients()) == ADDRESSES
 
 
-async def test_pending_mail_goes_out_after_an_outage(smtp_server, run_mail_job):
+async def test_pending_mail_is_sent_after_an_outage(smtp_server, run_mail_job):
     with pytest.raises(MailError):
         await run_mail_job()
 

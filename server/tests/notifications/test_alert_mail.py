@@ -10,36 +10,36 @@ from tests.support.notifications import create_notification
 
 
 @pytest.fixture
-def collect_mail(session_factory, mail_sender):
+def run_mail_job(session_factory, mail_sender):
     """Runs the job and returns the mail of that run."""
 
-    async def collect_mail():
+    async def run_mail_job():
         mail_sender.sent_mails.clear()
         await send_alert_mail(session_factory, mail_sender)
         return mail_sender.sent_mails
 
-    return collect_mail
+    return run_mail_job
 
 
 async def test_users_notifications_share_one_mail(
-    factory, technician, lead, collect_mail
+    factory, technician, lead, run_mail_job
 ):
     for user in (technician, lead, technician):
         await create_notification(factory, user, age_minutes=6)
 
-    subjects = sorted(mail.subject for mail in await collect_mail())
+    subjects = sorted(mail.subject for mail in await run_mail_job())
 
     assert subjects == ["1 unread alert in Platen", "2 unread alerts in Platen"]
 
 
 async def test_mail_names_the_printer_and_its_location(
-    factory, organization, technician, collect_mail
+    factory, organization, technician, run_mail_job
 ):
     kiosk = await factory.create_kiosk(organization, location="Lobby")
     printer = await factory.create_printer(organization, name="Mono", kiosk_id=kiosk.id)
     await create_notification(factory, technician, age_minutes=6, printer_id=printer.id)
 
-    [mail] = await collect_mail()
+    [mail] = await run_mail_job()
 
     assert "Assigned to you: Replace the fuser\n  Mono, Lobby" in mail.text
 
@@ -48,17 +48,17 @@ async def test_mail_names_the_printer_and_its_location(
     ("age_minutes", "expected_count"), [(4, 0), (5, 1), (24 * 60, 1), (8 * 24 * 60, 0)]
 )
 async def test_notification_is_mailed_between_five_minutes_and_seven_days(
-    factory, technician, collect_mail, age_minutes, expected_count
+    factory, technician, run_mail_job, age_minutes, expected_count
 ):
     await create_notification(factory, technician, age_minutes)
 
-    assert len(await collect_mail()) == expected_count
+    assert len(await run_mail_job()) == expected_count
 
 
-async def test_read_notification_is_not_mailed(factory, technician, collect_mail):
+async def test_read_notification_is_not_mailed(factory, technician, run_mail_job):
     await create_notification(factory, technician, age_minutes=6, read=True)
 
-    assert await collect_mail() == []
+    assert await run_mail_job() == []
 
 
 @pytest.mark.parametrize(
@@ -69,19 +69,19 @@ async def test_next_mail_waits_15_minutes_and_has_only_new_notifications(
     factory,
     session_factory,
     technician,
-    collect_mail,
+    run_mail_job,
     elapsed_minutes,
     expected_subjects,
 ):
     await create_notification(factory, technician, age_minutes=6)
-    await collect_mail()
+    await run_mail_job()
     await create_notification(factory, technician, age_minutes=6)
 
     await backdate_column(
         session_factory, User.alerts_emailed_at, minutes=elapsed_minutes
     )
 
-    assert [mail.subject for mail in await collect_mail()] == expected_subjects
+    assert [mail.subject for mail in await run_mail_job()] == expected_subjects
 
 
 @pytest.mark.parametrize(
@@ -92,28 +92,28 @@ async def test_next_mail_waits_15_minutes_and_has_only_new_notifications(
         ([IssueState.RESOLVED, IssueState.OPEN], 1),
     ],
 )
-async def test_notification_is_left_out_once_all_its_issues_are_resolved(
-    factory, lead, printer, collect_mail, states, expected_count
+async def test_notification_is_omitted_once_all_its_issues_are_resolved(
+    factory, lead, printer, run_mail_job, states, expected_count
 ):
     issue_ids = [
         (await factory.create_issue(printer, state=state)).id for state in states
     ]
     await create_notification(factory, lead, age_minutes=6, issue_ids=issue_ids)
 
-    assert len(await collect_mail()) == expected_count
+    assert len(await run_mail_job()) == expected_count
 
 
 async def test_nothing_is_mailed_without_the_feature(
-    factory, organization, technician, collect_mail
+    factory, organization, technician, run_mail_job
 ):
     await factory.update(organization, features=[])
     await create_notification(factory, technician, age_minutes=6)
 
-    assert await collect_mail() == []
+    assert await run_mail_job() == []
 
 
-async def test_disabled_user_gets_no_mail(factory, technician, collect_mail):
+async def test_disabled_user_gets_no_mail(factory, technician, run_mail_job):
     await create_notification(factory, technician, age_minutes=6)
     await factory.update(technician, active=False)
 
-    assert await collect_mail() == []
+    assert await run_mail_job() == []

@@ -132,7 +132,7 @@ async def test_new_urgent_task_skips_technicians_while_self_claim_is_off(
     assert set(await get_titles_by_user(factory, "new_urgent")) == {admin.id}
 
 
-async def test_open_task_that_becomes_urgent_is_announced(
+async def test_open_task_that_becomes_urgent_sends_new_urgent(
     factory, lead_client, open_task, technician
 ):
     await send_action(lead_client, open_task, "priority", priority="urgent")
@@ -140,7 +140,7 @@ async def test_open_task_that_becomes_urgent_is_announced(
     assert technician.id in await get_titles_by_user(factory, "new_urgent")
 
 
-async def test_urgent_task_that_is_released_is_announced(
+async def test_urgent_task_that_is_released_sends_new_urgent(
     factory, technician_client, assigned_task, lead
 ):
     await factory.update(assigned_task, priority=TaskPriority.URGENT)
@@ -150,9 +150,7 @@ async def test_urgent_task_that_is_released_is_announced(
     assert lead.id in await get_titles_by_user(factory, "new_urgent")
 
 
-async def test_edit_does_not_announce_an_urgent_task_again(
-    factory, lead_client, open_task
-):
+async def test_edit_of_an_urgent_task_notifies_no_one(factory, lead_client, open_task):
     await factory.update(open_task, priority=TaskPriority.URGENT)
 
     (await send_action(lead_client, open_task, "edit")).raise_for_status()

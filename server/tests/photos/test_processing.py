@@ -1,4 +1,4 @@
-"""Conversion of an upload to upright JPEGs without metadata."""
+"""Conversion of an upload to auto-oriented JPEGs without metadata."""
 
 import pytest
 from PIL import ExifTags, Image

@@ -4,10 +4,9 @@ from datetime import timedelta
 
 import pytest
 
-from platen.auth.access_tokens import decode_access_token
-from platen.events import SessionEnded, publish_events
 from platen.realtime import router
 from platen.realtime.subscriber import CloseCode
+from tests.support.sign_in import revoke_token
 from tests.support.sockets import wait_for_close_code
 
 
@@ -66,16 +65,14 @@ async def test_socket_closes_when_its_token_expires(factory, sockets, technician
     assert await wait_for_close_code(socket.connection) == CloseCode.UNAUTHENTICATED
 
 
-async def test_ending_a_session_closes_only_its_own_socket(
-    factory, session_factory, settings, sockets, technician
+async def test_logout_closes_only_the_socket_of_its_session(
+    factory, client, sockets, technician
 ):
     token = await factory.create_access_token(technician)
     socket = await sockets.subscribe(technician, token)
     other_session_socket = await sockets.subscribe(technician)
 
-    async with session_factory.begin() as session:
-        session_id = decode_access_token(settings, token).session_id
-        await publish_events(session, SessionEnded(session_id=session_id))
+    await revoke_token(client, token)
 
     assert await wait_for_close_code(socket.connection) == CloseCode.UNAUTHENTICATED
     assert await other_session_socket.receive_events() == []

@@ -10,7 +10,7 @@ from platen.issues.service import report_issue
 from platen.organizations.models import Feature
 from tests.support.images import upload_photo
 from tests.support.sockets import SocketFactory
-from tests.support.task_actions import send_action
+from tests.support.task_actions import send_action, send_new_task
 
 
 @pytest.fixture
@@ -69,7 +69,9 @@ async def test_user_who_cannot_view_a_task_receives_nothing_about_it(
     assert await socket.receive_events() == []
 
 
-async def test_viewer_is_told_of_a_new_note(sockets, task, technician, lead_client):
+async def test_viewer_receives_timeline_updated_for_a_new_note(
+    sockets, task, technician, lead_client
+):
     socket = await sockets.subscribe(technician)
 
     await apply_action(lead_client, task, "note")
@@ -79,12 +81,36 @@ async def test_viewer_is_told_of_a_new_note(sockets, task, technician, lead_clie
     ]
 
 
-async def test_viewer_is_told_of_a_new_photo(sockets, task, technician, lead_client):
+async def test_viewer_receives_timeline_updated_for_a_new_photo(
+    sockets, task, technician, lead_client
+):
     socket = await sockets.subscribe(technician)
 
     await upload_photo(lead_client, task)
 
     assert await socket.receive_event_types() == ["timeline.updated"]
+
+
+async def test_viewer_receives_task_created_for_a_new_task(
+    sockets, printer, technician, lead_client
+):
+    socket = await sockets.subscribe(technician)
+
+    await send_new_task(lead_client, printer)
+
+    assert await socket.receive_event_types() == ["task.created"]
+
+
+async def test_printer_deletion_sends_its_id(
+    sockets, printer, technician, admin_client
+):
+    socket = await sockets.subscribe(technician)
+
+    await admin_client.delete(f"/admin/printers/{printer.id}")
+
+    assert await socket.receive_events() == [
+        {"type": "printer.removed", "data": {"id": str(printer.id)}}
+    ]
 
 
 async def test_printer_rename_updates_the_rows_of_its_tasks(

@@ -17,8 +17,9 @@ async def fetch_rows(client, path):
 
 
 def normalize_row(row):
-    """Renaming a printer sends no event for its closed tasks, which are unbounded."""
-    return row | {"printerName": None} if row.get("closedAt") else row
+    """Renaming a printer does not resend paged rows: History and notifications."""
+    is_paged_row = row.get("closedAt") or "read" in row
+    return row | {"printerName": None} if is_paged_row else row
 
 
 class Replica:

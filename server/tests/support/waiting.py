@@ -22,7 +22,9 @@ async def wait_until(
     async with asyncio.timeout(timeout_seconds):
         while True:
             result = condition()
-            if await result if inspect.isawaitable(result) else result:
+            if inspect.isawaitable(result):
+                result = await result
+            if result:
                 return
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
 

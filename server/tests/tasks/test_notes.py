@@ -115,7 +115,7 @@ async def test_former_assignee_who_cannot_view_the_task_sends_only_queued_notes(
     assert get_error(response) == expected
 
 
-async def test_queued_note_is_404_for_a_user_who_never_held_the_hidden_task(
+async def test_queued_note_is_404_for_a_user_never_assigned_to_the_hidden_task(
     factory, organization, create_client, colleague, started_task
 ):
     await factory.update(organization, features=[])

@@ -83,7 +83,7 @@ async def test_technician_cannot_assign(technician_client, started_task, colleag
     ("status", "action"),
     [("assigned", "start"), ("in_progress", "pause"), ("in_progress", "complete")],
 )
-async def test_only_the_assignee_works_on_a_task(
+async def test_only_the_assignee_starts_pauses_or_completes_a_task(
     factory, admin_client, started_task, status, action
 ):
     await factory.update(started_task, status=status)

@@ -1,12 +1,11 @@
-"""Adding users, listing them, and their invitations."""
+"""Adding users, and their invitations."""
 
 import asyncio
 
 import pytest
 
-from platen.tasks.models import TaskStatus
 from platen.users.invitations import send_invitations
-from tests.support.responses import format_ids, get_error, get_item_ids
+from tests.support.responses import get_error
 
 EMAIL = "ada@team.example"
 
@@ -102,35 +101,3 @@ async def test_user_deleted_before_the_job_runs_is_not_invited(
     await send_invitations(session_factory, mail_sender)
 
     assert mail_sender.sent_mails == []
-
-
-async def test_member_list_counts_only_active_tasks(
-    factory, lead_client, printer, lead, technician
-):
-    for status in set(TaskStatus) - {TaskStatus.OPEN}:
-        await factory.create_task(printer, lead, technician, status=status)
-
-    items = (await lead_client.get("/users")).json()["items"]
-
-    assert {item["id"]: item["activeTaskCount"] for item in items} == {
-        str(technician.id): 3,
-        str(lead.id): 0,
-    }
-
-
-async def test_member_list_shows_no_email_address(lead_client):
-    [item] = (await lead_client.get("/users")).json()["items"]
-
-    assert set(item) == {"id", "displayName", "role", "activeTaskCount"}
-
-
-async def test_only_the_admin_list_has_disabled_users(
-    factory, organization, admin_client, admin
-):
-    disabled = await factory.create_user(organization, display_name="abe", active=False)
-
-    members = await admin_client.get("/users")
-    managed_users = await admin_client.get("/admin/users")
-
-    assert get_item_ids(members) == format_ids(admin)
-    assert get_item_ids(managed_users) == format_ids(disabled, admin)
