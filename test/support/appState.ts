@@ -5,6 +5,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 const listeners = new Set<(status: AppStateStatus) => void>();
 
 export function resetAppState(): void {
+  listeners.clear();
   AppState.currentState = 'active';
   jest
     .spyOn(AppState, 'addEventListener')

@@ -2,6 +2,7 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
 import { createNetInfoMonitor } from '../../../src/shared/platform/native/netInfoMonitor';
+import { resetAppState, setAppState } from '../../support/appState';
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual<object>(
@@ -22,6 +23,8 @@ function collectReportedValues(isConnectedValues: (boolean | null)[]) {
   return reportedValues;
 }
 
+beforeEach(resetAppState);
+
 it('checks reachability against the Platen server', () => {
   createNetInfoMonitor(API_URL);
 
@@ -41,4 +44,13 @@ it('reports each change of the connection once', () => {
   const reportedValues = collectReportedValues([false, true, true, false]);
 
   expect(reportedValues).toEqual([false, true, false]);
+});
+
+it('reads the connection state again on return to the foreground', () => {
+  createNetInfoMonitor(API_URL).subscribe(jest.fn());
+
+  setAppState('background');
+  setAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,8 @@
 /** NetworkMonitor on NetInfo. */
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
+import { runInBackground } from '../../api/runInBackground';
 import type { NetworkMonitor } from '../networkMonitor';
 
 export function createNetInfoMonitor(apiUrl: string): NetworkMonitor {
@@ -14,7 +16,7 @@ export function createNetInfoMonitor(apiUrl: string): NetworkMonitor {
   return {
     subscribe(listener) {
       let previousValue: boolean | undefined;
-      return NetInfo.addEventListener(({ isConnected }) => {
+      const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
         // isConnected is null while unknown, which must not block requests.
         const hasNetwork = isConnected !== false;
         // NetInfo also emits when only details such as signal strength change.
@@ -23,6 +25,19 @@ export function createNetInfoMonitor(apiUrl: string): NetworkMonitor {
           listener(hasNetwork);
         }
       });
+      // iOS delivers no connectivity event to an app in the background.
+      const appStateSubscription = AppState.addEventListener(
+        'change',
+        status => {
+          if (status === 'active') {
+            runInBackground(NetInfo.refresh());
+          }
+        },
+      );
+      return () => {
+        unsubscribe();
+        appStateSubscription.remove();
+      };
     },
   };
 }
