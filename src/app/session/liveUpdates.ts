@@ -3,7 +3,7 @@ import { type ApiError, toApiError } from '../../shared/api/apiError';
 import { getBackoffDelay } from '../../shared/api/backoff';
 import { runInBackground } from '../../shared/api/runInBackground';
 import { openSocket } from '../../shared/api/socketClient';
-import { getTokens } from '../../shared/api/tokenStorage';
+import { getTokens, type Tokens } from '../../shared/api/tokenStorage';
 import { fetchProfile } from '../../shared/services/profileService';
 import { synchronize } from '../../shared/services/syncService';
 import {
@@ -37,16 +37,17 @@ async function probeServer(): Promise<boolean> {
 export function startLiveUpdates(): () => void {
   let closeSocket: (() => void) | null = null;
   let reconnectTimeout: ReturnType<typeof setTimeout> | undefined;
+  let socketTokens: Tokens | null = null;
   let retryCount = 0;
   let isReady = false;
   let isStopped = false;
 
   function connectSocket(): void {
-    const tokens = getTokens();
+    socketTokens = getTokens();
     isReady = false;
     closeSocket =
-      tokens &&
-      openSocket(tokens.accessToken, {
+      socketTokens &&
+      openSocket(socketTokens.accessToken, {
         onReady: () => runInBackground(handleReady()),
         onPong: handlePong,
         onEvent: handleServerEvent,
@@ -75,8 +76,11 @@ export function startLiveUpdates(): () => void {
     }
     closeSocket();
     closeSocket = null;
+    const hasServerAnswered = await probeServer();
     // Where HTTP works and sockets do not, each failed attempt polls instead.
-    if ((await probeServer()) && !isReady) {
+    // An attempt with an expired token says nothing about sockets.
+    const isSocketBlocked = !isReady && getTokens() === socketTokens;
+    if (hasServerAnswered && isSocketBlocked && !isStopped) {
       await synchronize();
     }
     if (!isStopped) {

@@ -20,6 +20,14 @@ import {
 } from '../../shared/store/taskStore';
 import type { VersionedRow } from '../../shared/store/versionedTable';
 
+// The user's own tasks and their printers are cached before they are opened,
+// for offline use.
+function isOwnTask(task: TaskSummary | undefined): boolean {
+  return (
+    task !== undefined && isTaskInScope(task, 'mine', getProfile().user.id)
+  );
+}
+
 // Events carry rows only, so a cached detail has to be fetched again.
 function refetchCachedPrinter(printerId: string): void {
   if (printerId in usePrinterStore.getState().detailsById) {
@@ -29,12 +37,7 @@ function refetchCachedPrinter(printerId: string): void {
 
 function refetchCachedTask(taskId: string): void {
   const { rowsById, detailsById } = useTaskStore.getState();
-  const row = rowsById[taskId];
-  // The user's own tasks are cached before they are opened, for offline use.
-  if (
-    taskId in detailsById ||
-    (row && isTaskInScope(row, 'mine', getProfile().user.id))
-  ) {
+  if (taskId in detailsById || isOwnTask(rowsById[taskId])) {
     runInBackground(fetchTask(taskId));
   }
 }
@@ -44,7 +47,11 @@ function handleTaskChange(task: TaskSummary): void {
   if (useTaskStore.getState().detailsById[task.id]?.version !== task.version) {
     refetchCachedTask(task.id);
   }
-  refetchCachedPrinter(task.printerId);
+  if (isOwnTask(task)) {
+    runInBackground(fetchPrinter(task.printerId));
+  } else {
+    refetchCachedPrinter(task.printerId);
+  }
 }
 
 function handleTaskRemoval(removal: VersionedRow): void {

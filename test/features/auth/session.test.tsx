@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { apiClient } from '../../../src/shared/api/apiClient';
 import { getTokens, saveTokens } from '../../../src/shared/api/tokenStorage';
+import { synchronize } from '../../../src/shared/services/syncService';
 import {
   createTeam,
   proxy,
@@ -26,6 +27,20 @@ it('refreshes a rejected access token silently', async () => {
   await waitForSynchronization();
 
   expect(proxy.countRequests('POST /auth/refresh')).toBe(1);
+});
+
+it('fetches the lists once at a launch with an expired access token', async () => {
+  const { technician } = await createTeam();
+  await renderApp(technician);
+  await invalidateAccessToken();
+  const previousCount = proxy.countRequests('GET /printers');
+
+  await restartApp();
+  await waitForSynchronization();
+  await synchronize();
+
+  // The explicit run follows every run that the launch has started.
+  expect(proxy.countRequests('GET /printers')).toBe(previousCount + 2);
 });
 
 it('shares one refresh between concurrent requests', async () => {

@@ -1,3 +1,4 @@
+/** Cached data without a network or a reachable server. */
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { waitUntil } from '../../../dev/processes/waitUntil';
@@ -60,6 +61,28 @@ describe('a cold start without a network', () => {
 
     expect(await screen.findByText('Cover is loose')).toBeOnTheScreen();
   });
+});
+
+it('caches the printer of a task that is assigned while the app is open', async () => {
+  const { organization, technician } = await createTeam();
+  const printer = await organization.createPrinter({ name: 'Annex Color 4' });
+  await organization.reportIssue(printer, { summary: 'Cover is loose' });
+  await renderApp(technician);
+  await organization.createTask({
+    title: 'Replace fuser',
+    printerId: printer.id,
+    assignee: technician,
+  });
+  await waitUntil(
+    'a cached printer detail',
+    () => printer.id in usePrinterStore.getState().detailsById,
+  );
+  disconnectNetwork();
+
+  await pressButton(/^Replace fuser/);
+  await pressButton(/Open printer Annex Color 4/);
+
+  expect(await screen.findByText('Cover is loose')).toBeOnTheScreen();
 });
 
 describe('an unreachable server', () => {
