@@ -33,3 +33,13 @@ export async function fetchProfile(): Promise<void> {
     resetTaskVisibility();
   }
 }
+
+/** Applies a change that the server has accepted to the stored profile. */
+export function updateStoredProfile(
+  getChanges: (profile: Profile) => Partial<Profile>,
+): void {
+  // A read that began before the write would restore the previous values.
+  restartPendingReads();
+  const profile = getProfile();
+  setProfile({ ...profile, ...getChanges(profile) });
+}

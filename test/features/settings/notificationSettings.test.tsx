@@ -1,6 +1,10 @@
+/** The profile, the notification switches and the push permission. */
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { updatePreference } from '../../../src/features/settings/services/preferenceService';
 import type { Profile } from '../../../src/shared/api/types';
+import { synchronize } from '../../../src/shared/services/syncService';
+import { getProfile } from '../../../src/shared/store/sessionStore';
 import {
   createTeam,
   device,
@@ -10,6 +14,7 @@ import {
   proxy,
   renderApp,
   setAppState,
+  waitForSynchronization,
 } from '../../support';
 
 async function openSettings() {
@@ -37,6 +42,24 @@ it('saves a notification preference', async () => {
       newUrgent: false,
       assigned: true,
     });
+  });
+});
+
+it('keeps a preference when the response for another one arrives late', async () => {
+  const technician = await openSettings();
+  const release = proxy.holdResponses('PATCH /me');
+  const firstUpdate = updatePreference('newUrgent', false);
+  await proxy.waitForRequest('PATCH /me');
+  await waitForSynchronization();
+  await technician.api.patch('/me', { notifyPrefs: { assigned: false } });
+  await synchronize();
+
+  release();
+  await firstUpdate;
+
+  expect(getProfile().user.notifyPrefs).toMatchObject({
+    assigned: false,
+    newUrgent: false,
   });
 });
 

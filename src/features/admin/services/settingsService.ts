@@ -5,9 +5,9 @@
 import { create } from 'zustand';
 
 import { apiClient } from '../../../shared/api/apiClient';
-import { restartPendingReads } from '../../../shared/api/pendingRequests';
 import type { OrganizationSettings } from '../../../shared/api/types';
-import { getProfile, setProfile } from '../../../shared/store/sessionStore';
+import { updateStoredProfile } from '../../../shared/services/profileService';
+import { getProfile } from '../../../shared/store/sessionStore';
 
 type SettingsChanges = Partial<OrganizationSettings>;
 export type SettingsUpdater = (
@@ -29,13 +29,9 @@ async function sendPendingChanges(): Promise<void> {
     '/admin/settings',
     changes,
   );
-  // A profile read that began before the write would restore the old settings.
-  restartPendingReads();
-  const profile = getProfile();
-  setProfile({
-    ...profile,
-    organization: { ...profile.organization, settings },
-  });
+  updateStoredProfile(({ organization }) => ({
+    organization: { ...organization, settings },
+  }));
   if (getPendingChanges() !== changes) {
     await sendPendingChanges();
   }

@@ -1,17 +1,16 @@
 /** Saves which kinds of notification the user receives. */
 import { apiClient } from '../../../shared/api/apiClient';
-import type {
-  NotifyPrefs,
-  Profile,
-  ProfileUpdate,
-} from '../../../shared/api/types';
-import { setProfile } from '../../../shared/store/sessionStore';
+import type { NotifyPrefs, ProfileUpdate } from '../../../shared/api/types';
+import { updateStoredProfile } from '../../../shared/services/profileService';
 
 export async function updatePreference(
   name: keyof NotifyPrefs,
   isEnabled: boolean,
 ): Promise<void> {
   const update: ProfileUpdate = { notifyPrefs: { [name]: isEnabled } };
-  const { data } = await apiClient.patch<Profile>('/me', update);
-  setProfile(data);
+  await apiClient.patch('/me', update);
+  // The response can predate a change of another preference, so it is not stored.
+  updateStoredProfile(({ user }) => ({
+    user: { ...user, notifyPrefs: { ...user.notifyPrefs, [name]: isEnabled } },
+  }));
 }
