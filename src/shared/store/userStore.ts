@@ -12,7 +12,9 @@ export const CACHE_WRITE_INTERVAL_MS = 2_000;
 export type UserStorage = {
   /** Loads the stored state of `userId`, and saves later changes under that id. */
   open: (userId: string) => Promise<void>;
-  /** Resolves when the current state is stored. */
+  /** False while closed or after a failed read, when changes are not stored. */
+  isWritable: () => boolean;
+  /** Resolves when the pending write has finished. */
   flush: () => Promise<void>;
   /** Saves the state, then resets it in memory. */
   close: () => Promise<void>;
@@ -82,6 +84,7 @@ export function createUserStore<State extends object>({
       // After a failed read nothing is written, so the entry stays intact.
       openUserId = useStore.persist.hasHydrated() ? userId : null;
     },
+    isWritable: () => openUserId !== null,
     flush() {
       scheduleWrite.flush();
       return lastWrite;

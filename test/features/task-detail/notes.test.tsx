@@ -1,12 +1,16 @@
 /** The Add note sheet, note drafts, and queued notes in the timeline. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   disconnectNetwork,
+  fillField,
+  launchApp,
   pressButton,
   proxy,
   reconnectNetwork,
   restartApp,
+  stopApp,
 } from '../../support';
 import {
   addNote,
@@ -62,6 +66,36 @@ it('restores a note draft after a restart', async () => {
   await pressButton('Note draft');
 
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue(NOTE_TEXT);
+});
+
+it('keeps text that is typed while the note is being sent', async () => {
+  await renderTaskDetail();
+  const release = proxy.holdRequests(NOTE_ROUTE);
+  await typeNote(NOTE_TEXT);
+  await pressButton('Save note');
+  await proxy.waitForRequest(NOTE_ROUTE);
+
+  await fillField('Note', `${NOTE_TEXT} So is the pad.`);
+  release();
+
+  await waitFor(() =>
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('So is the pad.'),
+  );
+});
+
+it('keeps an offline note in its sheet when the queue cannot be stored', async () => {
+  const { technician, task } = await renderTaskDetail();
+  await stopApp();
+  await AsyncStorage.setItem(`platen.${technician.id}.noteQueue`, '{');
+  disconnectNetwork();
+  await launchApp();
+  await openTask(task);
+  await typeNote(NOTE_TEXT);
+
+  await pressButton('Save note');
+
+  await screen.findByText(/^Something went wrong/);
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue(NOTE_TEXT);
 });
 
 describe('a queued note that the server rejected', () => {

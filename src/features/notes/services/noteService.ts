@@ -19,6 +19,9 @@ export async function enqueueNote(
   text: string,
   id: string = generateUuid(),
 ): Promise<void> {
+  if (!noteQueueStorage.isWritable()) {
+    throw new Error(`note queue is not writable: note_id=${id}`);
+  }
   appendQueuedNote({
     id,
     taskId: task.id,

@@ -60,6 +60,19 @@ export function useTaskTextForm(sheet: TextSheetProps, options: Options) {
     sheet.onClose();
   }
 
+  /** Closes the sheet, unless the user has typed more during the request. */
+  function removeSentText(sentText: string): void {
+    const remainingText = form
+      .getValues('text')
+      .replace(sentText, '')
+      .trimStart();
+    if (remainingText === '') {
+      clearAndClose();
+    } else {
+      form.setValue('text', remainingText);
+    }
+  }
+
   const { submit, isSubmitting, errorMessage } = useFormSubmission(
     form,
     async ({ text }) => {
@@ -70,7 +83,7 @@ export function useTaskTextForm(sheet: TextSheetProps, options: Options) {
         await enqueueNote(sheet.lastKnownTask, text);
         sheet.onNoteAdded();
       }
-      clearAndClose();
+      removeSentText(text);
     },
   );
 
