@@ -111,6 +111,7 @@ export function NotificationsScreen() {
           </RowGroupItem>
         )}
         stickySectionHeadersEnabled={false}
+        onEndReachedThreshold={1}
         onEndReached={olderPageError ? undefined : viewModel.loadOlder}
         ListEmptyComponent={renderPlaceholder()}
         ListFooterComponent={renderFooter()}
