@@ -23,6 +23,7 @@ import {
   useTaskStore,
 } from '../store/taskStore';
 import { mergeList, type VersionedRow } from '../store/versionedTable';
+import { listChangedFields } from '../utils/taskFields';
 
 export type TaskCommand =
   | { action: 'claim' | 'start' | 'pause' | 'release' }
@@ -110,6 +111,20 @@ function isEntryForCommand(
   }
 }
 
+/** False if the user changed their input after the attempt that succeeded. */
+function hasCommandValues(task: TaskDetail, command: TaskCommand): boolean {
+  switch (command.action) {
+    case 'edit':
+      return listChangedFields(task, command).length === 0;
+    case 'complete':
+      return task.resolution === command.resolution;
+    case 'cancel':
+      return task.cancelReason === (command.reason ?? null);
+    default:
+      return true;
+  }
+}
+
 /**
  * Applies `command` to the given version of a task. After a conflict it reloads
  * the task and rejects, unless the timeline shows that an earlier attempt, whose
@@ -134,7 +149,7 @@ export async function executeTaskCommand(
         entry.authorId === userId &&
         isEntryForCommand(entry, command),
     );
-    if (detail && isAlreadyApplied) {
+    if (detail && isAlreadyApplied && hasCommandValues(detail, command)) {
       return detail;
     }
     throw error;

@@ -89,6 +89,19 @@ it('requires a kiosk for a key of one kiosk', async () => {
   expect(proxy.countRequests('POST /admin/intake-keys')).toBe(0);
 });
 
+it('shows the new key although Back was pressed during the request', async () => {
+  await openNewKey();
+  await pressControl('radio', 'Whole organization');
+  const release = proxy.holdResponses('POST /admin/intake-keys');
+  await pressButton('Create key');
+  await proxy.waitForRequest('POST /admin/intake-keys');
+
+  await pressButton('Back');
+  release();
+
+  expect(await screen.findByText(KEY_PATTERN)).toBeOnTheScreen();
+});
+
 it('lets the admin select and share the new key', async () => {
   const { key } = await createOrganizationKey();
 

@@ -44,6 +44,25 @@ it('keeps the resolution after a version conflict, so that a retry completes', a
   expect((await lead.fetchTask(task)).resolution).toBe(TYPED_TEXT);
 });
 
+it('keeps a resolution that was extended after a lost response as a note', async () => {
+  const { lead, task } = await renderTaskDetail();
+  await typeResolution('Fitted.');
+  proxy.socket.withholdEvents();
+  proxy.holdRequests('GET /tasks');
+  const releaseDetail = proxy.holdRequests('GET /tasks/:id');
+  proxy.dropNextResponse('POST /tasks/:id/complete');
+  await pressButton('Complete task');
+  await screen.findByText(/^The server cannot be reached/);
+  await fillField('Resolution', TYPED_TEXT);
+
+  await pressButton('Complete task');
+  await proxy.waitForRequest('POST /tasks/:id/complete', 2);
+  releaseDetail();
+  await pressButton('Keep as note');
+
+  expect(await waitForNoteTexts(lead, task)).toEqual([TYPED_TEXT]);
+});
+
 it('keeps the note after a version conflict', async () => {
   const { lead, task } = await renderTaskDetail();
   await typeNote(TYPED_TEXT);

@@ -86,3 +86,19 @@ it.each([true, false])(
     });
   },
 );
+
+it('keeps the Release sheet open during its request, so that a failure is seen', async () => {
+  await renderTaskDetail();
+  await chooseMenuAction('Release task');
+  await screen.findByText(/^It leaves your list and returns to the pool/);
+  proxy.holdRequests('POST /tasks/:id/release');
+  await pressButton('Release task');
+  await proxy.waitForRequest('POST /tasks/:id/release');
+
+  await pressButton('Close');
+  proxy.setReachable(false);
+
+  expect(
+    await screen.findByText(/^The server cannot be reached/),
+  ).toBeOnTheScreen();
+});

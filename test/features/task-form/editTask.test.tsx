@@ -12,7 +12,7 @@ import {
   renderApp,
 } from '../../support';
 
-async function openEditTask() {
+async function navigateToEditTask() {
   const team = await createTeam();
   const printer = await team.organization.createPrinter();
   const issue = await team.organization.reportIssue(printer, {
@@ -29,8 +29,13 @@ async function openEditTask() {
   await pressButton(/^Replace fuser/);
   await pressButton('More actions');
   await pressButton(/^Edit/);
-  await screen.findByLabelText('Title');
   return { ...team, task };
+}
+
+async function openEditTask() {
+  const context = await navigateToEditTask();
+  await screen.findByLabelText('Title');
+  return context;
 }
 
 async function saveChanges() {
@@ -131,4 +136,60 @@ it('keeps typed text when the task was cancelled meanwhile', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue(
     'Replace fuser unit',
   );
+});
+
+describe('a retry after a lost response', () => {
+  async function loseFirstResponse() {
+    await openEditTask();
+    await fillField('Title', 'Replace fuser unit');
+    proxy.dropNextResponse('PATCH /tasks/:id');
+    await pressButton('Save changes');
+    await screen.findByText(/^The server cannot be reached/);
+  }
+
+  it('reports success for the same input', async () => {
+    await loseFirstResponse();
+
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('Changes saved')).toBeOnTheScreen();
+  });
+
+  it('keeps input that the first request did not contain', async () => {
+    await loseFirstResponse();
+    await fillField('Description', 'Bring the kit.');
+
+    await pressButton('Save changes');
+
+    await screen.findByText('This task changed; review and retry');
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue(
+      'Bring the kit.',
+    );
+  });
+});
+
+describe('a task whose detail is not cached', () => {
+  it('shows a skeleton while the task loads', async () => {
+    proxy.holdRequests('GET /tasks/:id');
+
+    await navigateToEditTask();
+
+    await screen.findByRole('heading', { name: 'Edit task' });
+    expect(
+      screen.getByRole('progressbar', { name: 'Loading' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the form when Retry follows a failed load', async () => {
+    const restore = proxy.failRequests('GET /tasks/:id');
+    await navigateToEditTask();
+    await screen.findByText('Could not load this task');
+    restore();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue(
+      'Replace fuser',
+    );
+  });
 });

@@ -2,46 +2,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
 
-import type { TaskPage } from '../../../src/shared/api/types';
 import {
-  createTeam,
   disconnectNetwork,
   fillField,
-  openTab,
   pickDate,
   pressButton,
   pressControl,
   proxy,
-  renderApp,
 } from '../../support';
-
-async function openNewTask() {
-  const team = await createTeam();
-  const printer = await team.organization.createPrinter({ name: 'Law Mono 1' });
-  const issue = await team.organization.reportIssue(printer, {
-    summary: 'Fuser error',
-  });
-  await renderApp(team.lead);
-  await openTab('Team');
-  await pressButton('New task');
-
-  async function fetchCreatedTasks() {
-    await screen.findByText('Task created');
-    const { data } = await team.lead.api.get<TaskPage>('/tasks?scope=team');
-    return Promise.all(data.items.map(task => team.lead.fetchTask(task)));
-  }
-  return { ...team, printer, issue, fetchCreatedTasks };
-}
-
-async function choosePrinter(name = 'Law Mono 1') {
-  await pressButton('Printer');
-  await pressControl('radio', name);
-}
-
-async function fillRequiredFields() {
-  await choosePrinter();
-  await fillField('Title', 'Replace fuser');
-}
+import {
+  choosePrinter,
+  fillRequiredFields,
+  openNewTask,
+} from '../../support/newTask';
 
 it('creates a task with every field', async () => {
   const { printer, technician, fetchCreatedTasks } = await openNewTask();
@@ -149,22 +122,6 @@ it('refuses a title of 121 characters and keeps it', async () => {
 
   await screen.findByText('Use at most 120 characters.');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue(title);
-});
-
-it('keeps one task with the latest input after a lost response', async () => {
-  const { fetchCreatedTasks } = await openNewTask();
-  await fillRequiredFields();
-  proxy.dropNextResponse('POST /tasks');
-  await pressButton('Create task');
-  await screen.findByText(/^The server cannot be reached/);
-  await fillField('Title', 'Replace fuser unit');
-  await pressControl('radio', 'High');
-
-  await pressButton('Create task');
-
-  expect(await fetchCreatedTasks()).toMatchObject([
-    { title: 'Replace fuser unit', priority: 'high' },
-  ]);
 });
 
 it('does not offer a retired printer', async () => {

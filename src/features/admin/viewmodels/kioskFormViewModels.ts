@@ -3,7 +3,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import type { ManagedKiosk } from '../../../shared/api/types';
-import { useFormSubmission } from '../../../shared/components';
+import {
+  showSuccessToast,
+  useCloseForm,
+  useFormSubmission,
+} from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import { kioskFormSchema } from '../services/formSchemas';
 import {
@@ -14,7 +18,6 @@ import {
 import { listKioskConsequences } from '../utils/descriptions';
 import { pickChangedValues } from '../utils/forms';
 import { useKioskList } from './useAdminLists';
-import { useCloseForm } from './useCloseForm';
 import { useConfirmation } from './useConfirmation';
 
 const resolver = zodResolver(kioskFormSchema);
@@ -27,7 +30,8 @@ export function useNewKioskViewModel() {
   });
   const submission = useFormSubmission(form, async values => {
     await createKiosk(values);
-    closeForm(t('admin.kiosks.added'), values.name);
+    closeForm();
+    showSuccessToast(t('admin.kiosks.added'), values.name);
   });
   return { form, submission };
 }
@@ -43,14 +47,15 @@ export function useEditKioskViewModel(initialKiosk: ManagedKiosk) {
 
   const submission = useFormSubmission(form, async values => {
     await updateKiosk(id, pickChangedValues(values, defaultValues));
-    closeForm(t('admin.saved'), values.name);
+    closeForm();
+    showSuccessToast(t('admin.saved'), values.name);
   });
 
   async function executeDeletion(): Promise<void> {
     await deleteKiosk(id);
-    form.reset();
     await confirmation.dismiss();
-    closeForm(t('admin.kiosks.deleted'), name);
+    closeForm();
+    showSuccessToast(t('admin.kiosks.deleted'), name);
   }
 
   return {

@@ -6,7 +6,12 @@ import { useForm } from 'react-hook-form';
 
 import { toApiError } from '../../../shared/api/apiError';
 import type { PrinterSummary } from '../../../shared/api/types';
-import { useFormSubmission } from '../../../shared/components';
+import {
+  showFailureToast,
+  showSuccessToast,
+  useCloseForm,
+  useFormSubmission,
+} from '../../../shared/components';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { t } from '../../../shared/i18n';
 import { usePrinter } from '../../../shared/store/printerStore';
@@ -17,8 +22,6 @@ import {
   updatePrinter,
 } from '../services/printerAdminService';
 import { pickChangedValues } from '../utils/forms';
-import { showFailureToast, showSuccessToast } from './resultToasts';
-import { useCloseForm } from './useCloseForm';
 import { useConfirmation } from './useConfirmation';
 
 type PrinterAction = 'retire' | 'delete' | 'retireInstead';
@@ -33,7 +36,8 @@ export function useNewPrinterViewModel() {
   });
   const submission = useFormSubmission(form, async values => {
     await createPrinter(values);
-    closeForm(t('admin.printers.added'), values.name);
+    closeForm();
+    showSuccessToast(t('admin.printers.added'), values.name);
   });
   return { form, submission };
 }
@@ -58,7 +62,8 @@ export function useEditPrinterViewModel(initialPrinter: PrinterSummary) {
 
   const submission = useFormSubmission(form, async values => {
     await updatePrinter(printer.id, pickChangedValues(values, defaultValues));
-    closeForm(t('admin.saved'), values.name);
+    closeForm();
+    showSuccessToast(t('admin.saved'), values.name);
   });
 
   async function executeRetirement(): Promise<void> {
@@ -77,9 +82,9 @@ export function useEditPrinterViewModel(initialPrinter: PrinterSummary) {
       }
       throw error;
     }
-    form.reset();
     await confirmation.dismiss();
-    closeForm(t('admin.printers.deleted'), printer.name);
+    closeForm();
+    showSuccessToast(t('admin.printers.deleted'), printer.name);
   }
 
   const restoration = useAsyncAction(

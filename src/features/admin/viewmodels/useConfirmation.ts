@@ -36,12 +36,7 @@ export function useConfirmation(
         error && (errorMessages[error.code] ?? getErrorMessage(error)),
       disabledReason: isOffline ? t('admin.offline') : null,
       onConfirm: () => run(confirmedAction),
-      onClose: () => {
-        // A failure appears in the sheet, so it stays open during the request.
-        if (!isPending) {
-          sheet.close();
-        }
-      },
+      onClose: sheet.close,
     }),
   };
 }

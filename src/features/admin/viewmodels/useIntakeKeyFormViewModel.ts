@@ -5,13 +5,15 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { getApiUrl } from '../../../shared/api/httpClient';
 import type { CreatedIntakeKey } from '../../../shared/api/types';
-import { useFormSubmission } from '../../../shared/components';
+import {
+  showFailureToast,
+  useFormSubmission,
+} from '../../../shared/components';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { t } from '../../../shared/i18n';
 import { getPlatformAdapters } from '../../../shared/platform/platformAdapters';
 import { intakeKeyFormSchema } from '../services/formSchemas';
 import { createIntakeKey } from '../services/intakeKeyService';
-import { showFailureToast } from './resultToasts';
 
 export function useIntakeKeyFormViewModel() {
   const [createdKey, setCreatedKey] = useState<CreatedIntakeKey | null>(null);

@@ -2,10 +2,10 @@
 import { useState } from 'react';
 
 import type { IntakeKeySummary } from '../../../shared/api/types';
+import { showSuccessToast } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import { useIsOffline } from '../../../shared/store/connectionStore';
 import { revokeIntakeKey } from '../services/intakeKeyService';
-import { showSuccessToast } from './resultToasts';
 import { useIntakeKeyList } from './useAdminLists';
 import { useConfirmation } from './useConfirmation';
 

@@ -3,6 +3,7 @@ import { clamp, xor } from 'es-toolkit';
 
 import { isSessionEndError, toApiError } from '../../../shared/api/apiError';
 import type { Feature } from '../../../shared/api/types';
+import { showFailureToast } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import { useIsOffline } from '../../../shared/store/connectionStore';
 import { useProfile } from '../../../shared/store/sessionStore';
@@ -11,7 +12,6 @@ import {
   updateSettings,
   usePendingSettingsStore,
 } from '../services/settingsService';
-import { showFailureToast } from './resultToasts';
 
 const MIN_TASK_LIMIT = 1;
 const MAX_TASK_LIMIT = 50;

@@ -5,7 +5,12 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { ManagedUser } from '../../../shared/api/types';
-import { useFormSubmission } from '../../../shared/components';
+import {
+  showFailureToast,
+  showSuccessToast,
+  useCloseForm,
+  useFormSubmission,
+} from '../../../shared/components';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { t } from '../../../shared/i18n';
 import { useProfile } from '../../../shared/store/sessionStore';
@@ -17,9 +22,7 @@ import {
 import { createUser, deleteUser, updateUser } from '../services/userService';
 import { listUserConsequences } from '../utils/descriptions';
 import { pickChangedValues } from '../utils/forms';
-import { showFailureToast, showSuccessToast } from './resultToasts';
 import { useUserList } from './useAdminLists';
-import { useCloseForm } from './useCloseForm';
 import { useConfirmation } from './useConfirmation';
 
 type UserAction = 'disable' | 'delete' | 'changeOwnRole';
@@ -32,7 +35,8 @@ export function useNewUserViewModel() {
   });
   const submission = useFormSubmission(form, async values => {
     await createUser(values);
-    closeForm(
+    closeForm();
+    showSuccessToast(
       t('admin.users.added'),
       t('admin.users.invited', { email: values.email }),
     );
@@ -79,9 +83,9 @@ export function useEditUserViewModel(initialUser: ManagedUser) {
       return;
     }
     await (requestedAction === 'delete' ? deleteUser(user.id) : saveChanges());
-    form.reset(form.getValues());
     await confirmation.dismiss();
-    closeForm(resultTitle, user.displayName);
+    closeForm();
+    showSuccessToast(resultTitle, user.displayName);
   }
 
   const submission = useFormSubmission(form, async values => {
@@ -90,7 +94,8 @@ export function useEditUserViewModel(initialUser: ManagedUser) {
       return;
     }
     await saveChanges();
-    closeForm(t('admin.saved'), values.displayName);
+    closeForm();
+    showSuccessToast(t('admin.saved'), values.displayName);
   });
 
   const activation = useAsyncAction(

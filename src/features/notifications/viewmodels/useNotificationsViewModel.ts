@@ -1,10 +1,10 @@
 /** State and handlers of the Notifications screen. */
 import { groupBy } from 'es-toolkit';
 
-import { showToast } from '../../../shared/components';
+import { showFailureToast } from '../../../shared/components';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useRemoteData } from '../../../shared/hooks/useRemoteData';
-import { getErrorMessage, t } from '../../../shared/i18n';
+import { t } from '../../../shared/i18n';
 import { useStackNavigation } from '../../../shared/navigation/useStackNavigation';
 import { useIsOffline } from '../../../shared/store/connectionStore';
 import { formatDayHeading } from '../../../shared/utils/time';
@@ -27,12 +27,8 @@ export function useNotificationsViewModel() {
     items.length > 0,
   );
   const olderPage = useAsyncAction(fetchOlderNotifications);
-  const markAllRead = useAsyncAction(markAllNotificationsRead, cause =>
-    showToast({
-      tone: 'danger',
-      title: t('notifications.markAllReadFailed'),
-      message: getErrorMessage(cause),
-    }),
+  const markAllRead = useAsyncAction(markAllNotificationsRead, error =>
+    showFailureToast(t('notifications.markAllReadFailed'), error),
   );
 
   const itemsByDay = groupBy(items, item =>

@@ -4,9 +4,13 @@ import { useState } from 'react';
 import { isSessionEndError, toApiError } from '../../../shared/api/apiError';
 import { runInBackground } from '../../../shared/api/runInBackground';
 import type { TaskSummary } from '../../../shared/api/types';
-import { showToast, useSheet } from '../../../shared/components';
+import {
+  showFailureToast,
+  showToast,
+  useSheet,
+} from '../../../shared/components';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
-import { getErrorMessage, t } from '../../../shared/i18n';
+import { t } from '../../../shared/i18n';
 import { navigationRef } from '../../../shared/navigation/navigationRef';
 import { useStackNavigation } from '../../../shared/navigation/useStackNavigation';
 import type { PhotoSource } from '../../../shared/platform/photoPicker';
@@ -67,12 +71,7 @@ export function useTaskPhotosViewModel(task: TaskSummary, photoCount: number) {
         });
       }
     },
-    error =>
-      showToast({
-        title: t('photos.pickFailed'),
-        message: getErrorMessage(error),
-        tone: 'danger',
-      }),
+    error => showFailureToast(t('photos.pickFailed'), error),
   );
 
   function getDisabledReason(): string | null {

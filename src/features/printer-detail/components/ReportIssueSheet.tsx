@@ -16,7 +16,8 @@ export function ReportIssueSheet({ printer, isVisible, onClose }: Props) {
   return (
     <BottomSheet
       isVisible={isVisible}
-      onClose={viewModel.closeSheet}
+      onClose={onClose}
+      isPending={viewModel.isSubmitting}
       title={t('printerDetail.report.title')}
       subtitle={printer.name}
       errorMessage={viewModel.errorMessage}
@@ -27,7 +28,8 @@ export function ReportIssueSheet({ printer, isVisible, onClose }: Props) {
         <ButtonRow
           secondary={{
             label: t('common.cancel'),
-            onPress: viewModel.closeSheet,
+            isDisabled: viewModel.isSubmitting,
+            onPress: onClose,
           }}
           primary={{
             label: t('printerDetail.report.submit'),

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 
 import type { IssueSummary } from '../../../shared/api/types';
-import { showToast } from '../../../shared/components';
+import { showSuccessToast } from '../../../shared/components';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { getErrorMessage, t } from '../../../shared/i18n';
 import { useIsOffline } from '../../../shared/store/connectionStore';
@@ -25,11 +25,7 @@ export function useDismissIssueViewModel() {
   const dismissal = useAsyncAction(async (selectedIssue: IssueSummary) => {
     await dismissIssue(selectedIssue);
     setIssue(null);
-    showToast({
-      title: t('printerDetail.dismiss.done'),
-      message: selectedIssue.summary,
-      tone: 'success',
-    });
+    showSuccessToast(t('printerDetail.dismiss.done'), selectedIssue.summary);
   });
 
   return {
@@ -47,11 +43,6 @@ export function useDismissIssueViewModel() {
         dismissal.run(issue);
       }
     },
-    // The sheet stays open during the request, so that a failure is seen.
-    closeSheet: () => {
-      if (!dismissal.isPending) {
-        setIssue(null);
-      }
-    },
+    closeSheet: () => setIssue(null),
   };
 }

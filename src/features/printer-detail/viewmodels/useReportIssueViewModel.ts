@@ -3,7 +3,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { showToast, useFormSubmission } from '../../../shared/components';
+import {
+  showSuccessToast,
+  useFormSubmission,
+} from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import { useIsOffline } from '../../../shared/store/connectionStore';
 import { reportIssue } from '../services/issueService';
@@ -37,22 +40,14 @@ export function useReportIssueViewModel(
     const issue = await reportIssue({ printerId, summary });
     onClose();
     form.reset();
-    showToast({
-      title: t(
-        `printerDetail.report.${issue.reportCount > 1 ? 'repeated' : 'done'}`,
-      ),
-      message: issue.summary,
-      tone: 'success',
-    });
+    showSuccessToast(
+      t(`printerDetail.report.${issue.reportCount > 1 ? 'repeated' : 'done'}`),
+      issue.summary,
+    );
   });
   return {
     ...submission,
     control: form.control,
     isOffline: useIsOffline(),
-    closeSheet: () => {
-      if (!submission.isSubmitting) {
-        onClose();
-      }
-    },
   };
 }

@@ -2,9 +2,9 @@
 import { useState } from 'react';
 
 import type { NotifyPrefs } from '../../../shared/api/types';
-import { showToast } from '../../../shared/components';
+import { showFailureToast } from '../../../shared/components';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
-import { getErrorMessage, t } from '../../../shared/i18n';
+import { t } from '../../../shared/i18n';
 import { useIsOffline } from '../../../shared/store/connectionStore';
 import { useProfile } from '../../../shared/store/sessionStore';
 import { updatePreference } from '../services/preferenceService';
@@ -18,12 +18,7 @@ export function usePreferenceViewModel(name: keyof NotifyPrefs) {
       setRequestedValue(isEnabled);
       return updatePreference(name, isEnabled);
     },
-    error =>
-      showToast({
-        tone: 'danger',
-        title: t('settings.preferenceFailed'),
-        message: getErrorMessage(error),
-      }),
+    error => showFailureToast(t('settings.preferenceFailed'), error),
   );
   return {
     isEnabled: update.isPending ? requestedValue : savedValue,

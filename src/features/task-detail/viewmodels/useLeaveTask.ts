@@ -1,5 +1,8 @@
 /** Returns to the previous screen once a task has left the user's list. */
-import { showToast, waitForSheetDismissal } from '../../../shared/components';
+import {
+  showSuccessToast,
+  waitForSheetDismissal,
+} from '../../../shared/components';
 import { useStackNavigation } from '../../../shared/navigation/useStackNavigation';
 import { formatTaskReference } from '../../../shared/utils/tasks';
 import type { NoteTask } from '../../notes';
@@ -10,11 +13,7 @@ export function useLeaveTask(task: NoteTask, toastTitle: string): () => void {
 
   async function leaveTask(): Promise<void> {
     await waitForSheetDismissal();
-    showToast({
-      title: toastTitle,
-      message: formatTaskReference(task),
-      tone: 'success',
-    });
+    showSuccessToast(toastTitle, formatTaskReference(task));
     // The user may have navigated away while the request was pending.
     if (navigation.isFocused()) {
       navigation.goBack();

@@ -1,37 +1,40 @@
-/** Compares form values with a stored task, and saves a new task. */
-import { pick, xor } from 'es-toolkit';
-import moment from 'moment';
+/** Saves a new task, including the input that changed between two attempts. */
+import { pick } from 'es-toolkit';
 
 import type { TaskDetail } from '../../../shared/api/types';
 import {
   createTask,
   executeTaskCommand,
+  type TaskCommand,
 } from '../../../shared/services/taskService';
+import { listChangedFields } from '../../../shared/utils/taskFields';
 import type { TaskFormValues } from './taskFormSchema';
 
-export const EDITABLE_FIELDS = [
-  'title',
-  'description',
-  'type',
-  'dueAt',
-  'issueIds',
-] as const;
+type SaveResult = {
+  task: TaskDetail;
+  /** False if an earlier attempt created `task`, and it cannot take the values. */
+  isSaved: boolean;
+};
 
-export function listChangedFields(task: TaskDetail, values: TaskFormValues) {
-  return EDITABLE_FIELDS.filter(name => {
-    switch (name) {
-      case 'issueIds':
-        return xor(task.issueIds, values.issueIds).length > 0;
-      case 'dueAt':
-        // The server and the app write the same instant differently.
-        return (
-          task.dueAt !== values.dueAt &&
-          !moment(task.dueAt).isSame(values.dueAt)
-        );
-      default:
-        return task[name] !== values[name];
-    }
-  });
+/** Returns the commands that make `task` match `values`, except for its printer. */
+function listCommands(task: TaskDetail, values: TaskFormValues): TaskCommand[] {
+  const commands: TaskCommand[] = [];
+  const changedFields = listChangedFields(task, values);
+  const assigneeId = values.assignee?.id ?? null;
+  if (changedFields.length > 0) {
+    commands.push({ action: 'edit', ...pick(values, changedFields) });
+  }
+  if (task.priority !== values.priority) {
+    commands.push({ action: 'priority', priority: values.priority });
+  }
+  if (task.assigneeId !== assigneeId) {
+    commands.push(
+      assigneeId === null
+        ? { action: 'release' }
+        : { action: 'assign', assigneeId },
+    );
+  }
+  return commands;
 }
 
 /**
@@ -41,27 +44,26 @@ export function listChangedFields(task: TaskDetail, values: TaskFormValues) {
 export async function saveNewTask(
   taskId: string,
   values: TaskFormValues,
-): Promise<TaskDetail> {
+): Promise<SaveResult> {
   const { assignee, ...fields } = values;
-  const assigneeId = assignee?.id ?? null;
-  let task = await createTask({ ...fields, id: taskId, assigneeId });
-
-  const changedFields = listChangedFields(task, values);
-  if (changedFields.length > 0) {
-    task = await executeTaskCommand(task, {
-      action: 'edit',
-      ...pick(values, changedFields),
-    });
+  let task = await createTask({
+    ...fields,
+    id: taskId,
+    assigneeId: assignee?.id ?? null,
+  });
+  const commands = listCommands(task, values);
+  const hasOtherUsersChanges = task.notes.some(
+    entry => entry.action !== null && entry.authorId !== task.createdBy,
+  );
+  // A task's printer is immutable, and another user's claim or edit must stay.
+  if (
+    task.printerId !== values.printerId ||
+    (commands.length > 0 && hasOtherUsersChanges)
+  ) {
+    return { task, isSaved: false };
   }
-  if (task.priority !== values.priority) {
-    task = await executeTaskCommand(task, {
-      action: 'priority',
-      priority: values.priority,
-    });
+  for (const command of commands) {
+    task = await executeTaskCommand(task, command);
   }
-  // An assignee that the task already has may come from a claim, so it stays.
-  if (assigneeId !== null && task.assigneeId === null) {
-    task = await executeTaskCommand(task, { action: 'assign', assigneeId });
-  }
-  return task;
+  return { task, isSaved: true };
 }

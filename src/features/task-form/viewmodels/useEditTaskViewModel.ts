@@ -4,16 +4,15 @@ import { useState } from 'react';
 
 import { toApiError } from '../../../shared/api/apiError';
 import type { TaskDetail } from '../../../shared/api/types';
-import { showToast } from '../../../shared/components';
+import { showSuccessToast, useCloseForm } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
-import { useStackNavigation } from '../../../shared/navigation/useStackNavigation';
 import { executeTaskCommand } from '../../../shared/services/taskService';
 import { useTaskStore } from '../../../shared/store/taskStore';
-import type { TaskFormValues } from '../services/taskFormSchema';
 import {
   EDITABLE_FIELDS,
   listChangedFields,
-} from '../services/taskFormService';
+} from '../../../shared/utils/taskFields';
+import type { TaskFormValues } from '../services/taskFormSchema';
 import { type TaskForm, useTaskForm } from './useTaskForm';
 
 function toFormValues(task: TaskDetail): TaskFormValues {
@@ -24,7 +23,7 @@ function toFormValues(task: TaskDetail): TaskFormValues {
 }
 
 export function useEditTaskViewModel(task: TaskDetail) {
-  const navigation = useStackNavigation();
+  const closeForm = useCloseForm();
   // Live updates do not advance this, so another lead's edit is a conflict.
   const [baseTask, setBaseTask] = useState(task);
 
@@ -52,11 +51,9 @@ export function useEditTaskViewModel(task: TaskDetail) {
         }
         throw error;
       }
-      showToast({ title: t('taskForm.edit.done'), tone: 'success' });
+      showSuccessToast(t('taskForm.edit.done'));
     }
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeForm();
   }
 
   return useTaskForm(task.id, toFormValues(baseTask), saveTask);

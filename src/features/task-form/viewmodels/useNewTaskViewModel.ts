@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
-import { showToast } from '../../../shared/components';
+import { showToast, useCloseForm } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import type { StackRoutes } from '../../../shared/navigation/routes';
 import { useStackNavigation } from '../../../shared/navigation/useStackNavigation';
@@ -11,24 +11,37 @@ import { formatTaskReference } from '../../../shared/utils/tasks';
 import { suggestTitle, suggestType } from '../services/issueLinks';
 import { saveNewTask } from '../services/taskFormService';
 import type { TaskFormValues } from '../services/taskFormSchema';
-import { useTaskForm } from './useTaskForm';
+import { type TaskForm, useTaskForm } from './useTaskForm';
 
 export function useNewTaskViewModel({
   printerId = '',
   issueIds = [],
 }: StackRoutes['NewTask'] = {}) {
   const navigation = useStackNavigation();
+  const closeForm = useCloseForm();
   // Every attempt sends the same id, so a retry cannot create a second task.
-  const [taskId] = useState(() => generateUuid());
+  const [taskId, setTaskId] = useState(() => generateUuid());
   const printer = usePrinterStore(table => table.detailsById[printerId]);
   const issues =
     printer?.openIssues.filter(issue => issueIds.includes(issue.id)) ?? [];
 
-  async function saveTask(values: TaskFormValues): Promise<void> {
-    const task = await saveNewTask(taskId, values);
-    if (navigation.isFocused()) {
-      navigation.goBack();
+  async function saveTask(
+    values: TaskFormValues,
+    form: TaskForm,
+  ): Promise<void> {
+    const { task, isSaved } = await saveNewTask(taskId, values);
+    if (!isSaved) {
+      const { taskNumber, printerName } = task;
+      form.setError('root', {
+        message: t('taskForm.create.alreadyCreated', {
+          taskNumber,
+          printerName,
+        }),
+      });
+      setTaskId(generateUuid());
+      return;
     }
+    closeForm();
     showToast({
       title: t('taskForm.create.done'),
       message: formatTaskReference(task),

@@ -15,6 +15,7 @@ export function AssignSheet({ task, isVisible, onClose }: Props) {
     <MemberPickerSheet
       isVisible={isVisible}
       onClose={viewModel.closeSheet}
+      isPending={viewModel.isAssigning}
       title={t(
         task.assigneeId ? 'team.assign.reassignTitle' : 'team.assign.title',
       )}

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 
 import type { Member, TaskSummary } from '../../../shared/api/types';
-import { showToast } from '../../../shared/components';
+import { showSuccessToast } from '../../../shared/components';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { getErrorMessage, t } from '../../../shared/i18n';
 import { executeTaskCommand } from '../../../shared/services/taskService';
@@ -31,11 +31,10 @@ export function useAssignViewModel(
       );
       setSelection(null);
       onClose();
-      showToast({
-        title: t('team.assign.done', { name: member.displayName }),
-        message: formatTaskReference(task),
-        tone: 'success',
-      });
+      showSuccessToast(
+        t('team.assign.done', { name: member.displayName }),
+        formatTaskReference(task),
+      );
     },
     ({ status }) => {
       // A refusal makes the choice obsolete; any other failure can be retried.

@@ -4,7 +4,7 @@ import { Notifier, NotifierRoot } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { t } from '../../i18n';
+import { getErrorMessage, t } from '../../i18n';
 import {
   CORNER_RADIUS,
   createThemedStyles,
@@ -45,6 +45,14 @@ export function showToast(toast: Toast): void {
     onPress: toast.onPress,
     onHidden: () => useToastStore.setState({ hiddenToast: toast }),
   });
+}
+
+export function showSuccessToast(title: string, message?: string): void {
+  showToast({ tone: 'success', title, message });
+}
+
+export function showFailureToast(title: string, error: unknown): void {
+  showToast({ tone: 'danger', title, message: getErrorMessage(error) });
 }
 
 /** Mount once, after the navigator and inside GestureHandlerRootView. */

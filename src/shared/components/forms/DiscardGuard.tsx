@@ -1,4 +1,7 @@
-/** Asks for confirmation before navigation removes a screen with unsaved input. */
+/**
+ * Keeps a form open while it is saving, so that the result is seen, and asks for
+ * confirmation before navigation removes unsaved input.
+ */
 import {
   type NavigationAction,
   usePreventRemove,
@@ -10,18 +13,23 @@ import { t } from '../../i18n';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { ConfirmationSheet } from '../sheets/ConfirmationSheet';
 import { waitForSheetDismissal } from '../sheets/useSheetPresentation';
+import { isCloseFormAction } from './useCloseForm';
 
-type Props = { isEnabled: boolean };
+type Props = { isDirty: boolean; isSubmitting: boolean };
 
-export function DiscardGuard({ isEnabled }: Props) {
+export function DiscardGuard({ isDirty, isSubmitting }: Props) {
   const navigation = useStackNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
 
-  usePreventRemove(isEnabled, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
+  usePreventRemove(isDirty || isSubmitting, ({ data: { action } }) => {
+    if (isCloseFormAction(action)) {
+      navigation.dispatch(action);
+    } else if (!isSubmitting) {
+      Keyboard.dismiss();
+      setBlockedAction(action);
+    }
   });
 
   async function discardChanges(): Promise<void> {

@@ -21,7 +21,6 @@ type Props = {
   submitLabel: string;
   submission: FormSubmission;
   children: ReactNode;
-  headerAction?: ReactNode;
   offlineReason?: string;
 };
 
@@ -30,7 +29,6 @@ export function FormScaffold({
   submitLabel,
   submission,
   children,
-  headerAction,
   offlineReason = t('common.offlineSave'),
 }: Props) {
   const isOffline = useIsOffline();
@@ -39,7 +37,7 @@ export function FormScaffold({
   return (
     <ScreenContainer>
       <KeyboardAvoidingArea>
-        <StackHeader title={title} action={headerAction} />
+        <StackHeader title={title} />
         <ScrollView keyboardShouldPersistTaps="handled">
           <ConnectionBanner />
           <View style={styles.fields}>{children}</View>
@@ -59,8 +57,7 @@ export function FormScaffold({
           />
         </BottomBar>
       </KeyboardAvoidingArea>
-      {/* A save navigates away while it is still submitting. */}
-      <DiscardGuard isEnabled={isDirty && !isSubmitting} />
+      <DiscardGuard isDirty={isDirty} isSubmitting={isSubmitting} />
     </ScreenContainer>
   );
 }

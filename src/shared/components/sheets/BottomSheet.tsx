@@ -1,4 +1,5 @@
 /** A modal sheet that slides up from the bottom and stays above the keyboard. */
+import { noop } from 'es-toolkit';
 import { Animated, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,9 +21,12 @@ type Props = SheetProps &
   SheetContentProps & {
     /** Fills the screen, so that the sheet does not resize with its content. */
     isFullHeight?: boolean;
+    /** Ignores dismissal during a request, whose failure appears in the sheet. */
+    isPending?: boolean;
   };
 
-export function BottomSheet(props: Props) {
+export function BottomSheet({ isPending = false, ...props }: Props) {
+  const onClose = isPending ? noop : props.onClose;
   const isPresented = useSheetPresentation(props.isVisible);
   if (!isPresented) {
     return null;
@@ -32,10 +36,10 @@ export function BottomSheet(props: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={() => props.onClose()}
+      onRequestClose={() => onClose()}
     >
       <ThemeOverrideContext value={null}>
-        <SheetOverlay {...props} />
+        <SheetOverlay {...props} onClose={onClose} />
       </ThemeOverrideContext>
     </Modal>
   );

@@ -34,9 +34,14 @@ export function ConfirmationSheet({
   return (
     <BottomSheet
       {...sheetProps}
+      isPending={isPending}
       footer={
         <ButtonRow
-          secondary={{ label: cancelLabel, onPress: sheetProps.onClose }}
+          secondary={{
+            label: cancelLabel,
+            isDisabled: isPending,
+            onPress: sheetProps.onClose,
+          }}
           primary={{
             label: confirmLabel,
             variant: isDestructive ? 'danger' : 'primary',

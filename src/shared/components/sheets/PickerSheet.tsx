@@ -1,5 +1,10 @@
 /** A sheet with a virtualized list, and a search field when the list is long. */
-import { type ReactElement, type ReactNode, useState } from 'react';
+import {
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+  useState,
+} from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACE } from '../../theme';
@@ -7,8 +12,7 @@ import { NoMatchState } from '../feedback/NoMatchState';
 import { NoticeBanner } from '../feedback/NoticeBanner';
 import { SearchField } from '../forms/SearchField';
 import { RowGroupItem } from '../lists/RowGroup';
-import { BottomSheet, type SheetProps } from './BottomSheet';
-import type { SheetContentProps } from './SheetContent';
+import { BottomSheet } from './BottomSheet';
 
 const MIN_SEARCHABLE_ITEM_COUNT = 8;
 
@@ -22,8 +26,10 @@ type ListProps<Item> = {
   placeholder?: ReactElement | null;
 };
 
-export type PickerSheetFrameProps = SheetProps &
-  Omit<SheetContentProps, 'children' | 'isScrollable'>;
+export type PickerSheetFrameProps = Omit<
+  ComponentProps<typeof BottomSheet>,
+  'children' | 'isFullHeight' | 'isScrollable'
+>;
 
 type Props<Item> = PickerSheetFrameProps & ListProps<Item>;
 

@@ -4,6 +4,8 @@ export const taskForm = {
     title: 'New task',
     submit: 'Create task',
     done: 'Task created',
+    alreadyCreated:
+      'Your first try went through: task #{{taskNumber}} for {{printerName}}. Go back to keep only that one, or create this one too.',
     offline: 'Connect to create this task',
   },
   edit: {

@@ -29,6 +29,7 @@ export function PrioritySheet({ task, isVisible, onClose }: Props) {
     <BottomSheet
       isVisible={isVisible}
       onClose={close}
+      isPending={isPending}
       title={t('taskDetail.actions.priority')}
       subtitle={formatTaskReference(task)}
       errorMessage={errorMessage}
