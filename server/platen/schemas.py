@@ -1,5 +1,6 @@
 """Base classes and field types that request and response schemas share."""
 
+import re
 from datetime import UTC, datetime
 from typing import Annotated, TypeVar, get_args
 
@@ -43,6 +44,10 @@ class PatchModel(ApiModel):
         return self.model_dump(exclude_unset=True, by_alias=False)
 
 
+def _collapse_whitespace(text: str) -> str:
+    return re.sub(r"\s+", " ", text)
+
+
 def _normalize_timestamp(value: datetime) -> datetime:
     if not MIN_TIMESTAMP <= value < MAX_TIMESTAMP:
         raise ValueError(
@@ -51,6 +56,7 @@ def _normalize_timestamp(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+SINGLE_LINE = AfterValidator(_collapse_whitespace)
 # PostgreSQL cannot store NUL. Pydantic itself refuses lone surrogates.
 NO_NUL_PATTERN = r"^[^\x00]*$"
 

@@ -9,7 +9,7 @@ from pydantic import AfterValidator, BeforeValidator, ConfigDict, Field
 from platen.issues.schemas import SummaryText
 from platen.printers.models import PrinterStatus
 from platen.printers.schemas import Serial
-from platen.schemas import ApiModel, Text
+from platen.schemas import SINGLE_LINE, ApiModel, Text
 
 MAX_CODE_LENGTH = 64
 MAX_REPORT_INTERVAL_SECONDS = 7 * 24 * 60 * 60
@@ -78,7 +78,7 @@ class ReadingResult(ApiModel):
 
 
 class IntakeKeyCreate(ApiModel):
-    name: Annotated[Text, Field(min_length=1, max_length=80)]
+    name: Annotated[Text, Field(min_length=1, max_length=80), SINGLE_LINE]
     kiosk_id: UUID | None = None
 
 

@@ -1,24 +1,16 @@
 """Request and response schemas for issues."""
 
-import re
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from platen.issues.models import IssueSource, IssueState
-from platen.schemas import ApiModel, Text
-
-
-def _collapse_whitespace(text: str) -> str:
-    return re.sub(r"\s+", " ", text)
-
+from platen.schemas import SINGLE_LINE, ApiModel, Text
 
 # Reports that differ only in spacing are the same issue.
-SummaryText = Annotated[
-    Text, Field(min_length=3, max_length=200), AfterValidator(_collapse_whitespace)
-]
+SummaryText = Annotated[Text, Field(min_length=3, max_length=200), SINGLE_LINE]
 
 
 class IssueSummary(ApiModel):

@@ -5,10 +5,10 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from platen.schemas import ApiModel, Omittable, PatchModel, Text
+from platen.schemas import SINGLE_LINE, ApiModel, Omittable, PatchModel, Text
 
-KioskName = Annotated[Text, Field(min_length=1, max_length=80)]
-KioskLocation = Annotated[Text, Field(min_length=1, max_length=120)]
+KioskName = Annotated[Text, Field(min_length=1, max_length=80), SINGLE_LINE]
+KioskLocation = Annotated[Text, Field(min_length=1, max_length=120), SINGLE_LINE]
 # Blank notes are stored as null.
 KioskNotes = Annotated[
     Annotated[Text, Field(max_length=500)] | None,

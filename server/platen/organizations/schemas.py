@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from platen.organizations.models import Feature
-from platen.schemas import ApiModel, Omittable, PatchModel, Text
+from platen.schemas import SINGLE_LINE, ApiModel, Omittable, PatchModel, Text
 
 
 def _normalize_features(features: list[Feature]) -> list[Feature]:
@@ -14,7 +14,7 @@ def _normalize_features(features: list[Feature]) -> list[Feature]:
     return [feature for feature in Feature if feature in features]
 
 
-OrganizationName = Annotated[Text, Field(min_length=1, max_length=120)]
+OrganizationName = Annotated[Text, Field(min_length=1, max_length=120), SINGLE_LINE]
 ActiveTaskLimit = Annotated[int, Field(ge=1, le=50)]
 FeatureList = Annotated[list[Feature], AfterValidator(_normalize_features)]
 

@@ -8,9 +8,9 @@ from pydantic import Field
 
 from platen.kiosks.schemas import KioskSummary
 from platen.printers.models import PrinterStatus
-from platen.schemas import ApiModel, Omittable, PatchModel, Text
+from platen.schemas import SINGLE_LINE, ApiModel, Omittable, PatchModel, Text
 
-PrinterLabel = Annotated[Text, Field(min_length=1, max_length=80)]
+PrinterLabel = Annotated[Text, Field(min_length=1, max_length=80), SINGLE_LINE]
 Serial = Annotated[Text, Field(min_length=1, max_length=64)]
 
 

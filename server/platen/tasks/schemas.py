@@ -11,7 +11,15 @@ from platen.issues.schemas import IssueSummary
 from platen.pagination import PageQuery
 from platen.photos.schemas import PhotoSummary
 from platen.printers.schemas import PrinterSummary
-from platen.schemas import ApiModel, Omittable, PatchModel, Text, Timestamp, Version
+from platen.schemas import (
+    SINGLE_LINE,
+    ApiModel,
+    Omittable,
+    PatchModel,
+    Text,
+    Timestamp,
+    Version,
+)
 from platen.tasks.models import (
     NoteKind,
     TaskAction,
@@ -21,7 +29,7 @@ from platen.tasks.models import (
     TimelineAction,
 )
 
-Title = Annotated[Text, Field(min_length=3, max_length=120)]
+Title = Annotated[Text, Field(min_length=3, max_length=120), SINGLE_LINE]
 Description = Annotated[Text, Field(max_length=2000)]
 IssueIds = Annotated[list[UUID], Field(max_length=100)]
 

@@ -7,10 +7,10 @@ from pydantic import Field
 
 from platen.auth.schemas import EmailAddress
 from platen.organizations.schemas import OrganizationName, OrganizationSummary
-from platen.schemas import ApiModel, Omittable, PatchModel, Text
+from platen.schemas import SINGLE_LINE, ApiModel, Omittable, PatchModel, Text
 from platen.users.models import Permission, Role
 
-DisplayName = Annotated[Text, Field(min_length=1, max_length=80)]
+DisplayName = Annotated[Text, Field(min_length=1, max_length=80), SINGLE_LINE]
 
 
 class NotifyPrefs(ApiModel):

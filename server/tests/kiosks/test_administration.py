@@ -27,8 +27,8 @@ def send_new_kiosk(client, **fields):
     )
 
 
-async def test_name_is_trimmed(admin_client):
-    response = await send_new_kiosk(admin_client, name=" Kiosk A ")
+async def test_whitespace_in_the_name_is_collapsed(admin_client):
+    response = await send_new_kiosk(admin_client, name=" Kiosk \n  A ")
 
     assert response.json()["name"] == "Kiosk A"
 
