@@ -18,7 +18,7 @@ import platen.printers.models
 import platen.tasks.models
 import platen.users.models  # noqa: F401
 from platen.config import DatabaseSettings, load_settings
-from platen.database import create_database_engine
+from platen.database import CONNECTION_ERRORS, create_database_engine
 from platen.models import Base
 
 
@@ -35,9 +35,13 @@ def run_migrations(connection: Connection) -> None:
 
 async def migrate_database() -> None:
     engine = create_database_engine(load_settings(DatabaseSettings).database_url)
-    async with engine.connect() as connection:
-        await connection.run_sync(run_migrations)
-    await engine.dispose()
+    try:
+        async with engine.connect() as connection:
+            await connection.run_sync(run_migrations)
+    except CONNECTION_ERRORS as error:
+        raise SystemExit(f"database error at DATABASE_URL: {error}") from error
+    finally:
+        await engine.dispose()
 
 
 logging.basicConfig(format="%(message)s")

@@ -7,6 +7,7 @@ from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 
 from pydantic import TypeAdapter, ValidationError
+from sqlalchemy.exc import ProgrammingError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from platen.auth.rate_limits import reset_limits
@@ -67,6 +68,11 @@ async def open_transaction() -> AsyncIterator[AsyncSession]:
             yield session
     except ApiError as error:
         raise SystemExit(error.message) from error
+    except ProgrammingError as error:
+        raise SystemExit(
+            f"database error at DATABASE_URL: {error.orig}\n"
+            "The database must exist and be migrated with `alembic upgrade head`."
+        ) from error
     except CONNECTION_ERRORS as error:
         raise SystemExit(f"database error at DATABASE_URL: {error}") from error
 
