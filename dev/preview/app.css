@@ -28,6 +28,12 @@
   scrollbar-width: none;
 }
 
+/* A phone draws no focus ring around a text input. */
+input,
+textarea {
+  outline: none;
+}
+
 body {
   margin: 0;
   overflow: hidden;

@@ -1,3 +1,4 @@
+/** Sending notes, the offline note queue, and note and resolution drafts. */
 export { QueuedNoteFailure } from './components/QueuedNoteFailure';
 export { QueuedNoteTag } from './components/QueuedNoteTag';
 export { flushNoteQueue } from './services/noteQueueService';

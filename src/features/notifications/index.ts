@@ -1,3 +1,4 @@
+/** The Notifications screen, the bell, and the delivery of new notifications. */
 export { NotificationBell } from './components/NotificationBell';
 export { NotificationsScreen } from './screens/NotificationsScreen';
 export { registerDevice, unregisterDevice } from './services/pushService';

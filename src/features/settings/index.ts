@@ -1,1 +1,2 @@
+/** The Settings screen: profile, notification preferences and sign-out. */
 export { SettingsScreen } from './screens/SettingsScreen';

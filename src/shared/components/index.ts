@@ -32,7 +32,6 @@ export * from './indicators/Tag';
 export * from './indicators/statusTags';
 export * from './layout/BottomBar';
 export * from './layout/InsetNote';
-export * from './layout/KeyboardAvoidingArea';
 export * from './layout/ScreenContainer';
 export * from './layout/SectionHeading';
 export * from './layout/SurfaceCard';

@@ -1,3 +1,4 @@
+/** Whether the app is in the foreground. */
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 

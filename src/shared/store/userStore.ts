@@ -9,7 +9,7 @@ import { runInBackground } from '../api/runInBackground';
 /** A burst of events writes a cache at most once in this interval. */
 export const CACHE_WRITE_INTERVAL_MS = 2_000;
 
-export type UserStorage = {
+type UserStorage = {
   /** Loads the stored state of `userId`, and saves later changes under that id. */
   open: (userId: string) => Promise<void>;
   /** False while closed or after a failed read, when changes are not stored. */

@@ -16,7 +16,7 @@ export type VersionedTable<Row extends VersionedRow, Detail> = {
 
 export const EMPTY_TABLE = { rowsById: {}, detailsById: {}, tombstones: {} };
 
-export function isOutdated(
+function isOutdated(
   table: VersionedTable<VersionedRow, unknown>,
   { id, version }: VersionedRow,
 ): boolean {

@@ -25,8 +25,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: TEXT_STYLES.body.fontSize,
     color: colors.text,
-    // The surrounding field shows focus with its border.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

@@ -10,14 +10,12 @@ type Props = {
   count: number;
   color?: 'dangerFill' | 'primaryFill';
   size?: 'small' | 'large';
-  accessibilityLabel?: string;
 };
 
 export function CountBadge({
   count,
   color = 'dangerFill',
   size = 'small',
-  accessibilityLabel,
 }: Props) {
   const { colors } = useTheme();
   if (count === 0) {
@@ -28,7 +26,6 @@ export function CountBadge({
       style={[styles.badge, styles[size], { backgroundColor: colors[color] }]}
     >
       <ThemedText
-        aria-label={accessibilityLabel}
         variant={size === 'small' ? 'tag' : 'caption'}
         weight="bold"
         color="onFill"

@@ -1,18 +1,13 @@
 /** Keeps content that reaches the bottom of the screen above the keyboard. */
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '../../theme';
 
-type Props = { children: ReactNode; style?: StyleProp<ViewStyle> };
+type Props = { children: ReactNode };
 
-export function KeyboardAvoidingArea({ children, style }: Props) {
+export function KeyboardAvoidingArea({ children }: Props) {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -20,7 +15,7 @@ export function KeyboardAvoidingArea({ children, style }: Props) {
       behavior="padding"
       // The keyboard may cover the content's bottom safe-area padding.
       keyboardVerticalOffset={Math.min(0, SPACE.md - bottom)}
-      style={[styles.area, style]}
+      style={styles.area}
     >
       {children}
     </KeyboardAvoidingView>

@@ -20,18 +20,17 @@ type Props = {
   option: SelectOption<unknown>;
   isSelected: boolean;
   onPress: () => void;
-  isDisabled?: boolean;
 };
 
-export function OptionRow({ option, isSelected, ...rowProps }: Props) {
+export function OptionRow({ option, isSelected, onPress }: Props) {
   const { label, description, icon, tone, hasAvatar } = option;
   return (
     <ListRow
-      {...rowProps}
       role="radio"
       title={label}
       subtitle={description}
       isChecked={isSelected}
+      onPress={onPress}
       leading={
         hasAvatar ? (
           <Avatar name={label} />

@@ -5,7 +5,6 @@ import { BottomSheet, type SheetProps } from './BottomSheet';
 
 type Props<Value> = SheetProps & {
   title: string;
-  subtitle?: string;
   options: readonly SelectOption<Value>[];
   selectedValue: Value | null;
   onSelect: (value: Value) => void;
