@@ -18,7 +18,8 @@ beforeEach(async () => {
 afterEach(() => phone.close());
 afterAll(() => stack.stop());
 
-async function signInWithMailedCode(email: string) {
+/** Returns the sign-in popup, with the code typed and not yet submitted. */
+async function enterMailedCode(email: string) {
   await phone.openApp();
   const [popup] = await Promise.all([
     phone.page.waitForEvent('popup'),
@@ -30,7 +31,7 @@ async function signInWithMailedCode(email: string) {
     popup.getByRole('button', { name: 'Send code' }).click(),
   );
   await popup.getByLabel('Six-digit code').fill(code);
-  await popup.getByRole('button', { name: 'Sign in' }).click();
+  return popup;
 }
 
 it('lets a technician sign in with a mailed code, then take, work and complete a task', async () => {
@@ -38,7 +39,8 @@ it('lets a technician sign in with a mailed code, then take, work and complete a
   const technician = await organization.createUser();
   const task = await organization.createTask({ title: 'Replace fuser' });
 
-  await signInWithMailedCode(technician.email);
+  const popup = await enterMailedCode(technician.email);
+  await popup.getByRole('button', { name: 'Sign in' }).click();
   await phone.openTab('Available');
   await phone.pressButton(/^Take/);
   await phone.openTab('My Tasks');
@@ -68,4 +70,21 @@ it('lets a technician sign in with a mailed code, then take, work and complete a
     ],
   });
   expect(phone.consoleErrors).toEqual([]);
+});
+
+it('submits the single-use code once when Sign in is pressed twice', async () => {
+  const organization = await phone.createOrganization();
+  const technician = await organization.createUser();
+  const popup = await enterMailedCode(technician.email);
+  let requestCount = 0;
+  // A 204 leaves the form on screen, as a pending response does.
+  await popup.route('**/auth/verify?*', route => {
+    requestCount += 1;
+    return route.fulfill({ status: 204 });
+  });
+
+  await popup.getByRole('button', { name: 'Sign in' }).click();
+  await popup.getByRole('button', { name: 'Sign in' }).click();
+
+  expect(requestCount).toBe(1);
 });

@@ -103,6 +103,7 @@ def _build_security_headers(request: Request) -> dict[str, str]:
     redirect_sources = map(_build_csp_source, get_app_client(request).redirect_uris)
     directives = [
         "default-src 'none'",
+        "script-src 'self'",
         "style-src 'self'",
         "font-src 'self'",
         "img-src 'self'",

@@ -8,6 +8,7 @@
   <title>{% block title %}{% endblock %} · Platen</title>
   <link rel="icon" href="/auth/static/logo.svg">
   <link rel="stylesheet" href="/auth/static/sign-in.css">
+  <script src="/auth/static/sign-in.js"></script>
   {% block head %}{% endblock %}
 </head>
 <body>
