@@ -1,5 +1,4 @@
 /** SecureStorage on the iOS Keychain and Android Keystore, one service a key. */
-import { once } from 'es-toolkit';
 import {
   ACCESSIBLE,
   getAllGenericPasswordServices,
@@ -17,12 +16,12 @@ async function clearKeychain(): Promise<void> {
   await Promise.all(services.map(service => resetGenericPassword({ service })));
 }
 
-export function createKeychainStorage(): SecureStorage {
-  // The iOS Keychain survives an uninstall, and would restore the old session.
-  const clearPreviousInstallation = once(() =>
-    runOncePerInstallation(clearKeychain),
-  );
+// The iOS Keychain survives an uninstall, and would restore the old session.
+function clearPreviousInstallation(): Promise<void> {
+  return runOncePerInstallation(clearKeychain);
+}
 
+export function createKeychainStorage(): SecureStorage {
   return {
     async getItem(key) {
       await clearPreviousInstallation();
