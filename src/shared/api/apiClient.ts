@@ -57,7 +57,12 @@ async function retryRequest(error: unknown): Promise<AxiosResponse> {
   }
   // Another request may have refreshed the token since this one was sent.
   if (config.headers.Authorization === formatAuthorization(tokens)) {
-    await refreshTokens(tokens);
+    await refreshTokens(tokens).catch((refreshError: unknown) => {
+      // A refresh can outlast the session. The retry then rejects as cancelled.
+      if (!config.signal?.aborted) {
+        throw refreshError;
+      }
+    });
   }
   return apiClient({ ...config, isRetryAfterRefresh: true });
 }

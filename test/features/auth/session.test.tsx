@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { signOut } from '../../../src/features/auth';
 import { apiClient } from '../../../src/shared/api/apiClient';
+import { toApiError } from '../../../src/shared/api/apiError';
 import { getTokens, saveTokens } from '../../../src/shared/api/tokenStorage';
 import { synchronize } from '../../../src/shared/services/syncService';
 import {
@@ -63,6 +65,20 @@ it('stays signed in when a refresh response is lost', async () => {
   await waitForSynchronization();
 
   expect(proxy.countRequests('POST /auth/refresh')).toBe(2);
+});
+
+it('cancels a request whose refresh fails after sign-out', async () => {
+  const { technician } = await createTeam();
+  await renderApp(technician);
+  await invalidateAccessToken();
+  proxy.holdRequests('POST /auth/refresh');
+  const result = apiClient.post('/notifications/read-all').catch(toApiError);
+  await proxy.waitForRequest('POST /auth/refresh');
+
+  await signOut();
+  proxy.setReachable(false);
+
+  expect(await result).toMatchObject({ code: 'cancelled' });
 });
 
 it('returns to Sign-in when the refresh is rejected', async () => {
