@@ -9,9 +9,9 @@ import {
 } from 'react-native-safe-area-context';
 
 import { Icon, ThemedText } from '../../src/shared/components';
+import { useCurrentMinute } from '../../src/shared/hooks/useCurrentMinute';
 import { useSessionStore } from '../../src/shared/store/sessionStore';
 import { lightTheme, SPACE } from '../../src/shared/theme';
-import { useCurrentMinute } from '../../src/shared/utils/useCurrentMinute';
 
 const NOTCHED_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const SMALL_PHONE_INSETS = { top: 24, right: 0, bottom: 16, left: 0 };

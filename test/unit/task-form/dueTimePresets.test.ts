@@ -1,5 +1,5 @@
 /** The one-tap due times. */
-import { listDueTimePresets } from '../../../src/features/task-form/services/dueTimePresets';
+import { listDueTimePresets } from '../../../src/features/task-form/utils/dueTimePresets';
 
 it.each([
   ['In 2 hours', '2027-01-10T12:00:00'],

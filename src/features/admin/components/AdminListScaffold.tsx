@@ -16,10 +16,10 @@ import {
   ThemedRefreshControl,
   useContentStyle,
 } from '../../../shared/components';
+import { useRowAnimation } from '../../../shared/hooks/motion';
 import { t } from '../../../shared/i18n';
 import { useStackNavigation } from '../../../shared/navigation/useStackNavigation';
 import { useIsOffline } from '../../../shared/store/connectionStore';
-import { useRowAnimation } from '../../../shared/utils/motion';
 import { ADMIN_SECTIONS, type SectionName } from '../utils/sections';
 import type { AdminList } from '../viewmodels/useAdminLists';
 

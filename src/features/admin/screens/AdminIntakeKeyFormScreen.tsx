@@ -5,7 +5,7 @@ import type { StackScreenProps } from '../../../shared/navigation/routes';
 import { CreatedKeyView } from '../components/intake-keys/CreatedKeyView';
 import { KioskPickerField } from '../components/kiosks/KioskPickerField';
 import { RadioGroupField } from '../components/RadioGroupField';
-import { KEY_SCOPES } from '../services/formSchemas';
+import { KEY_SCOPES } from '../utils/formSchemas';
 import { ADMIN_SECTIONS } from '../utils/sections';
 import { useIntakeKeyFormViewModel } from '../viewmodels/useIntakeKeyFormViewModel';
 

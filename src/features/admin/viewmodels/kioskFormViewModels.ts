@@ -9,7 +9,6 @@ import {
   useFormSubmission,
 } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
-import { kioskFormSchema } from '../services/formSchemas';
 import {
   createKiosk,
   deleteKiosk,
@@ -17,6 +16,7 @@ import {
 } from '../services/kioskService';
 import { listKioskConsequences } from '../utils/descriptions';
 import { pickChangedValues } from '../utils/forms';
+import { kioskFormSchema } from '../utils/formSchemas';
 import { useKioskList } from './useAdminLists';
 import { useConfirmation } from './useConfirmation';
 

@@ -15,13 +15,13 @@ import {
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { t } from '../../../shared/i18n';
 import { usePrinter } from '../../../shared/store/printerStore';
-import { printerFormSchema } from '../services/formSchemas';
 import {
   createPrinter,
   deletePrinter,
   updatePrinter,
 } from '../services/printerAdminService';
 import { pickChangedValues } from '../utils/forms';
+import { printerFormSchema } from '../utils/formSchemas';
 import { useConfirmation } from './useConfirmation';
 
 type PrinterAction = 'retire' | 'delete' | 'retireInstead';

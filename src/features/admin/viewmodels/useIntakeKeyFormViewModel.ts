@@ -12,8 +12,8 @@ import {
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { t } from '../../../shared/i18n';
 import { getPlatformAdapters } from '../../../shared/platform/platformAdapters';
-import { intakeKeyFormSchema } from '../services/formSchemas';
 import { createIntakeKey } from '../services/intakeKeyService';
+import { intakeKeyFormSchema } from '../utils/formSchemas';
 
 export function useIntakeKeyFormViewModel() {
   const [createdKey, setCreatedKey] = useState<CreatedIntakeKey | null>(null);

@@ -14,14 +14,14 @@ import {
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { t } from '../../../shared/i18n';
 import { useProfile } from '../../../shared/store/sessionStore';
+import { createUser, deleteUser, updateUser } from '../services/userService';
+import { listUserConsequences } from '../utils/descriptions';
+import { pickChangedValues } from '../utils/forms';
 import {
   editUserFormSchema,
   newUserFormSchema,
   type UserFormValues,
-} from '../services/formSchemas';
-import { createUser, deleteUser, updateUser } from '../services/userService';
-import { listUserConsequences } from '../utils/descriptions';
-import { pickChangedValues } from '../utils/forms';
+} from '../utils/formSchemas';
 import { useUserList } from './useAdminLists';
 import { useConfirmation } from './useConfirmation';
 

@@ -8,10 +8,10 @@ import {
   PickerField,
   type SheetProps,
 } from '../../../shared/components';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { t } from '../../../shared/i18n';
 import { getPlatformAdapters } from '../../../shared/platform/platformAdapters';
 import { formatDayHeading } from '../../../shared/utils/time';
-import { useCurrentMinute } from '../../../shared/utils/useCurrentMinute';
 import { type DateRange, setRangeBound } from '../utils/dateRanges';
 
 const RANGE_BOUNDS = ['firstDay', 'lastDay'] as const;

@@ -9,8 +9,8 @@ import {
   type SheetProps,
   useSheet,
 } from '../../../shared/components';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { t } from '../../../shared/i18n';
-import { useCurrentMinute } from '../../../shared/utils/useCurrentMinute';
 import {
   type DateRange,
   formatDateRange,

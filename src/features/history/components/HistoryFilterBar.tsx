@@ -7,8 +7,8 @@ import {
   type SelectOption,
   useSheet,
 } from '../../../shared/components';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { t } from '../../../shared/i18n';
-import { useCurrentMinute } from '../../../shared/utils/useCurrentMinute';
 import { formatDateRange } from '../utils/dateRanges';
 import type { HistoryScope } from '../utils/historyQuery';
 import type { HistoryViewModel } from '../viewmodels/useHistoryViewModel';

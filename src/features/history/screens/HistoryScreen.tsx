@@ -12,10 +12,10 @@ import {
   ThemedRefreshControl,
   useContentStyle,
 } from '../../../shared/components';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { t } from '../../../shared/i18n';
 import { CARD_GAP } from '../../../shared/theme';
 import { formatDayHeading } from '../../../shared/utils/time';
-import { useCurrentMinute } from '../../../shared/utils/useCurrentMinute';
 import { ClosedTaskCard } from '../components/ClosedTaskCard';
 import { HistoryFilterBar } from '../components/HistoryFilterBar';
 import { HistoryPlaceholder } from '../components/HistoryPlaceholder';

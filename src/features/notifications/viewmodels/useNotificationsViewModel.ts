@@ -3,12 +3,12 @@ import { groupBy } from 'es-toolkit';
 
 import { showFailureToast } from '../../../shared/components';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { useRemoteData } from '../../../shared/hooks/useRemoteData';
 import { t } from '../../../shared/i18n';
 import { useStackNavigation } from '../../../shared/navigation/useStackNavigation';
 import { useIsOffline } from '../../../shared/store/connectionStore';
 import { formatDayHeading } from '../../../shared/utils/time';
-import { useCurrentMinute } from '../../../shared/utils/useCurrentMinute';
 import {
   fetchNotifications,
   fetchOlderNotifications,

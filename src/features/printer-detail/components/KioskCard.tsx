@@ -9,10 +9,10 @@ import {
   SurfaceCard,
   ThemedText,
 } from '../../../shared/components';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { t } from '../../../shared/i18n';
 import { SPACE } from '../../../shared/theme';
 import { formatDayAndTime } from '../../../shared/utils/time';
-import { useCurrentMinute } from '../../../shared/utils/useCurrentMinute';
 
 type Props = {
   printer: PrinterSummary;

@@ -10,8 +10,8 @@ import {
   ThemedRefreshControl,
   useContentStyle,
 } from '../../../shared/components';
+import { useRowAnimation } from '../../../shared/hooks/motion';
 import { CARD_GAP } from '../../../shared/theme';
-import { useRowAnimation } from '../../../shared/utils/motion';
 import type { PrinterSection } from '../utils/printerList';
 import type { PrintersViewModel } from '../viewmodels/usePrintersViewModel';
 import { PrintersPlaceholder } from './PrintersPlaceholder';

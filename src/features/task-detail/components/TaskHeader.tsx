@@ -8,12 +8,12 @@ import {
   TaskStatusTag,
   ThemedText,
 } from '../../../shared/components';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { t } from '../../../shared/i18n';
 import { useProfile } from '../../../shared/store/sessionStore';
 import { SPACE } from '../../../shared/theme';
 import { isTaskOverdue } from '../../../shared/utils/tasks';
 import { formatDayAndTime } from '../../../shared/utils/time';
-import { useCurrentMinute } from '../../../shared/utils/useCurrentMinute';
 
 type Props = { task: TaskSummary };
 

@@ -1,7 +1,7 @@
 /** State and handlers of the Cancel sheet. */
 import { executeTaskCommand } from '../../../shared/services/taskService';
-import { describeClosure } from './taskConflict';
-import { cancelReasonSchema } from './textSchemas';
+import { describeClosure } from '../utils/taskConflict';
+import { cancelReasonSchema } from '../utils/textSchemas';
 import { useOfflineReason } from './useOfflineReason';
 import { type TextSheetProps, useTaskTextForm } from './useTaskTextForm';
 

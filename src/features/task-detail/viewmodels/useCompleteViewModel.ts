@@ -4,8 +4,8 @@ import { executeTaskCommand } from '../../../shared/services/taskService';
 import { useIsOffline } from '../../../shared/store/connectionStore';
 import { useProfile } from '../../../shared/store/sessionStore';
 import { usePhotoUploads } from '../../photos';
-import { describeClosure, describeReassignment } from './taskConflict';
-import { resolutionSchema } from './textSchemas';
+import { describeClosure, describeReassignment } from '../utils/taskConflict';
+import { resolutionSchema } from '../utils/textSchemas';
 import { useLeaveTask } from './useLeaveTask';
 import { type TextSheetProps, useTaskDraftForm } from './useTaskTextForm';
 

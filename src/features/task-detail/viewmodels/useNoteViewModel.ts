@@ -1,8 +1,8 @@
 /** State and handlers of the Add note sheet. */
 import { useIsOffline } from '../../../shared/store/connectionStore';
 import { submitNote } from '../../notes';
-import { describeClosure } from './taskConflict';
-import { noteSchema } from './textSchemas';
+import { describeClosure } from '../utils/taskConflict';
+import { noteSchema } from '../utils/textSchemas';
 import { type TextSheetProps, useTaskDraftForm } from './useTaskTextForm';
 
 export function useNoteViewModel(sheet: TextSheetProps) {

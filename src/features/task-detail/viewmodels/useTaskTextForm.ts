@@ -12,7 +12,7 @@ import {
   saveDraft,
   useDraft,
 } from '../../notes';
-import { noteSchema, type TextSchema } from './textSchemas';
+import { noteSchema, type TextSchema } from '../utils/textSchemas';
 
 /** A text sheet outlives `task`, so that its text can still become a note. */
 export type TextSheetProps = SheetProps & {

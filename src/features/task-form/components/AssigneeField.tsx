@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { PickerField, useSheet } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import { MemberPickerSheet, useMembers } from '../../team';
-import type { TaskFormControl } from '../services/taskFormSchema';
+import type { TaskFormControl } from '../utils/taskFormSchema';
 
 type Props = { control: TaskFormControl };
 

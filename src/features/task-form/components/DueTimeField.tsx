@@ -8,16 +8,13 @@ import {
   PickerField,
   useSheet,
 } from '../../../shared/components';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { t } from '../../../shared/i18n';
 import { getPlatformAdapters } from '../../../shared/platform/platformAdapters';
 import { SCREEN_MARGIN, SPACE } from '../../../shared/theme';
 import { formatDayAndTime, hasTimePassed } from '../../../shared/utils/time';
-import { useCurrentMinute } from '../../../shared/utils/useCurrentMinute';
-import {
-  getDefaultDueTime,
-  listDueTimePresets,
-} from '../services/dueTimePresets';
-import type { TaskFormControl } from '../services/taskFormSchema';
+import { getDefaultDueTime, listDueTimePresets } from '../utils/dueTimePresets';
+import type { TaskFormControl } from '../utils/taskFormSchema';
 
 type Props = { control: TaskFormControl };
 

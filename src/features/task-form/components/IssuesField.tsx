@@ -11,7 +11,7 @@ import {
 } from '../../../shared/components';
 import { usePrinterDetail } from '../../../shared/hooks/useStoredDetail';
 import { t } from '../../../shared/i18n';
-import { listLinkableIssues } from '../services/issueLinks';
+import { listLinkableIssues } from '../utils/issueLinks';
 import type { TaskFormState } from '../viewmodels/useTaskForm';
 
 type Props = { form: TaskFormState };

@@ -9,7 +9,7 @@ import {
 import { t } from '../../../shared/i18n';
 import { usePrinter } from '../../../shared/store/printerStore';
 import { formatPrinterLocation } from '../../../shared/utils/printers';
-import type { TaskFormControl } from '../services/taskFormSchema';
+import type { TaskFormControl } from '../utils/taskFormSchema';
 
 type Props = {
   control: TaskFormControl;

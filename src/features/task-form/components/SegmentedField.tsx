@@ -17,7 +17,7 @@ import {
   SPACE,
   useTheme,
 } from '../../../shared/theme';
-import type { TaskFormControl } from '../services/taskFormSchema';
+import type { TaskFormControl } from '../utils/taskFormSchema';
 
 type Props = {
   control: TaskFormControl;

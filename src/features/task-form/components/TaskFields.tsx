@@ -1,7 +1,7 @@
 /** The fields of a task form. */
 import { PRIORITY_OPTIONS, TextField } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
-import { TASK_TYPES } from '../services/taskFormSchema';
+import { TASK_TYPES } from '../utils/taskFormSchema';
 import type { TaskFormState } from '../viewmodels/useTaskForm';
 import { AssigneeField } from './AssigneeField';
 import { DueTimeField } from './DueTimeField';

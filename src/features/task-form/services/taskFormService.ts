@@ -8,7 +8,7 @@ import {
   type TaskCommand,
 } from '../../../shared/services/taskService';
 import { listChangedFields } from '../../../shared/utils/taskFields';
-import type { TaskFormValues } from './taskFormSchema';
+import type { TaskFormValues } from '../utils/taskFormSchema';
 
 type SaveResult = {
   task: TaskDetail;

@@ -12,7 +12,7 @@ import {
   EDITABLE_FIELDS,
   listChangedFields,
 } from '../../../shared/utils/taskFields';
-import type { TaskFormValues } from '../services/taskFormSchema';
+import type { TaskFormValues } from '../utils/taskFormSchema';
 import { type TaskForm, useTaskForm } from './useTaskForm';
 
 function toFormValues(task: TaskDetail): TaskFormValues {

@@ -8,9 +8,9 @@ import type { StackRoutes } from '../../../shared/navigation/routes';
 import { useStackNavigation } from '../../../shared/navigation/useStackNavigation';
 import { usePrinterStore } from '../../../shared/store/printerStore';
 import { formatTaskReference } from '../../../shared/utils/tasks';
-import { suggestTitle, suggestType } from '../services/issueLinks';
 import { saveNewTask } from '../services/taskFormService';
-import type { TaskFormValues } from '../services/taskFormSchema';
+import { suggestTitle, suggestType } from '../utils/issueLinks';
+import type { TaskFormValues } from '../utils/taskFormSchema';
 import { type TaskForm, useTaskForm } from './useTaskForm';
 
 export function useNewTaskViewModel({

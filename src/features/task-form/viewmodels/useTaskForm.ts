@@ -7,11 +7,8 @@ import { toApiError } from '../../../shared/api/apiError';
 import type { IssueSummary } from '../../../shared/api/types';
 import { useFormSubmission } from '../../../shared/components';
 import { fetchPrinter } from '../../../shared/services/printerService';
-import { listLinkableIssues, suggestTitle } from '../services/issueLinks';
-import {
-  taskFormSchema,
-  type TaskFormValues,
-} from '../services/taskFormSchema';
+import { listLinkableIssues, suggestTitle } from '../utils/issueLinks';
+import { taskFormSchema, type TaskFormValues } from '../utils/taskFormSchema';
 
 export type TaskForm = UseFormReturn<TaskFormValues>;
 

@@ -13,8 +13,8 @@ import {
   ThemedRefreshControl,
   useContentStyle,
 } from '../../../shared/components';
+import { useRowAnimation } from '../../../shared/hooks/motion';
 import { t } from '../../../shared/i18n';
-import { useRowAnimation } from '../../../shared/utils/motion';
 import type { TaskListState } from '../viewmodels/useTaskList';
 import { TaskListSkeleton } from './TaskListSkeleton';
 

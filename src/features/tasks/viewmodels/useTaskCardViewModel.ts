@@ -1,6 +1,7 @@
 /** The text and handler of a task card. */
 import type { TaskSummary } from '../../../shared/api/types';
 import { useIsNarrowLayout } from '../../../shared/components';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { t } from '../../../shared/i18n';
 import { useStackNavigation } from '../../../shared/navigation/useStackNavigation';
 import { usePrinter } from '../../../shared/store/printerStore';
@@ -8,7 +9,6 @@ import { formatPrinterLocation } from '../../../shared/utils/printers';
 import { isTaskOverdue } from '../../../shared/utils/tasks';
 import { joinDetails } from '../../../shared/utils/text';
 import { formatDueTime } from '../../../shared/utils/time';
-import { useCurrentMinute } from '../../../shared/utils/useCurrentMinute';
 
 export function useTaskCardViewModel(task: TaskSummary) {
   const navigation = useStackNavigation();

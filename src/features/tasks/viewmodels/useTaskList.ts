@@ -6,6 +6,7 @@ import type {
   TaskStatus,
   TaskSummary,
 } from '../../../shared/api/types';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { useListSync } from '../../../shared/hooks/useListSync';
 import { useSortedTasks } from '../../../shared/hooks/useSortedRows';
 import { useProfile } from '../../../shared/store/sessionStore';
@@ -14,7 +15,6 @@ import {
   type ListScope,
 } from '../../../shared/store/taskScopes';
 import { isTaskOverdue } from '../../../shared/utils/tasks';
-import { useCurrentMinute } from '../../../shared/utils/useCurrentMinute';
 
 type TaskFilters = {
   status: TaskStatus | null;

@@ -1,13 +1,13 @@
 /** The strip under a header that reports being offline or a failed refresh. */
 import { StyleSheet, View } from 'react-native';
 
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { t } from '../../i18n';
 import { useIsOffline } from '../../store/connectionStore';
 import { useSyncStore } from '../../store/syncStore';
 import { SCREEN_MARGIN, SPACE } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { formatTimestamp } from '../../utils/time';
-import { useCurrentMinute } from '../../utils/useCurrentMinute';
 import { useIsNarrowLayout } from '../layout/useIsNarrowLayout';
 import { LoadErrorBanner } from './LoadError';
 import { NoticeBanner } from './NoticeBanner';

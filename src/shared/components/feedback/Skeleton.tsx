@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { Animated, type DimensionValue, View } from 'react-native';
 
+import { useIsMotionReduced } from '../../hooks/motion';
 import { t } from '../../i18n';
 import {
   CARD_GAP,
@@ -11,7 +12,6 @@ import {
   createThemedStyles,
   SPACE,
 } from '../../theme';
-import { useIsMotionReduced } from '../../utils/motion';
 import { RowGroup } from '../lists/RowGroup';
 
 const PULSE_DURATION_MS = 1600;

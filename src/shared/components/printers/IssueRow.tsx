@@ -2,10 +2,10 @@
 import type { ComponentProps } from 'react';
 
 import type { IssueSummary } from '../../api/types';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { t } from '../../i18n';
 import { joinDetails } from '../../utils/text';
 import { formatTimestamp } from '../../utils/time';
-import { useCurrentMinute } from '../../utils/useCurrentMinute';
 import { IconTile } from '../indicators/IconTile';
 import { ListRow } from '../lists/ListRow';
 

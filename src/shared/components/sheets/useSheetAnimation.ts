@@ -8,7 +8,7 @@ import {
   type ViewProps,
 } from 'react-native';
 
-import { useIsMotionReduced } from '../../utils/motion';
+import { useIsMotionReduced } from '../../hooks/motion';
 import { SHEET_EXIT_DURATION_MS } from './useSheetPresentation';
 
 const ENTER_DURATION_MS = 280;

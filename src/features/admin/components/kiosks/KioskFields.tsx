@@ -3,8 +3,8 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import { TextField } from '../../../../shared/components';
 import { t } from '../../../../shared/i18n';
-import type { KioskFormValues } from '../../services/formSchemas';
 import { getNextKeyProps } from '../../utils/forms';
+import type { KioskFormValues } from '../../utils/formSchemas';
 
 type Props = { form: UseFormReturn<KioskFormValues> };
 

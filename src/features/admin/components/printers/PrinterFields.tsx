@@ -6,8 +6,8 @@ import { IconButton, TextField, useSheet } from '../../../../shared/components';
 import { t } from '../../../../shared/i18n';
 import { useHasPermission } from '../../../../shared/store/sessionStore';
 import { ScannerModal } from '../../../scanner';
-import type { PrinterFormValues } from '../../services/formSchemas';
 import { getNextKeyProps } from '../../utils/forms';
+import type { PrinterFormValues } from '../../utils/formSchemas';
 import { KioskPickerField } from '../kiosks/KioskPickerField';
 
 type Props = {

@@ -3,8 +3,8 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import { TextField } from '../../../../shared/components';
 import { t } from '../../../../shared/i18n';
-import { ROLES, type UserFormValues } from '../../services/formSchemas';
 import { getNextKeyProps } from '../../utils/forms';
+import { ROLES, type UserFormValues } from '../../utils/formSchemas';
 import { RadioGroupField } from '../RadioGroupField';
 import { ROLE_APPEARANCE } from './roleAppearance';
 

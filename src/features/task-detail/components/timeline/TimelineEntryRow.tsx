@@ -4,9 +4,9 @@ import type {
   TimelineEntry,
 } from '../../../../shared/api/types';
 import { Avatar, InsetNote, ThemedText } from '../../../../shared/components';
+import { useCurrentMinute } from '../../../../shared/hooks/useCurrentMinute';
 import { t } from '../../../../shared/i18n';
 import { formatTimestamp } from '../../../../shared/utils/time';
-import { useCurrentMinute } from '../../../../shared/utils/useCurrentMinute';
 import { ActionMarker, TimelineRow } from './TimelineRow';
 
 type Props = { entry: TimelineEntry; userId: string; isLast: boolean };

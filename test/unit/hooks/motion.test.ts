@@ -2,7 +2,7 @@
 import { renderHookAsync } from '@testing-library/react-native';
 import { AccessibilityInfo, LayoutAnimation } from 'react-native';
 
-import { useRowAnimation } from '../../../src/shared/utils/motion';
+import { useRowAnimation } from '../../../src/shared/hooks/motion';
 
 it.each([
   { isMotionReduced: false, rowCount: 2, expectedCount: 1 },

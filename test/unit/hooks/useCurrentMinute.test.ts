@@ -1,7 +1,7 @@
 /** The shared minute clock. */
 import { act, renderHook } from '@testing-library/react-native';
 
-import { useCurrentMinute } from '../../../src/shared/utils/useCurrentMinute';
+import { useCurrentMinute } from '../../../src/shared/hooks/useCurrentMinute';
 
 beforeEach(() =>
   jest.useFakeTimers({ now: Date.parse('2027-01-10T09:41:50Z') }),
