@@ -20,7 +20,7 @@ export const scenarios: Scenarios = {
     const { page, fillField, capture } = phone;
     await openScanner(phone);
     await capture('camera');
-    await phone.pressControl('switch', 'Torch');
+    await phone.pressControl('switch', 'Flashlight');
     await fillField('Label text', 'CNB8K2X0417');
     await page.keyboard.press('Enter');
     await capture('unknown-code-with-torch');

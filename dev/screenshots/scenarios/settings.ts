@@ -2,10 +2,13 @@
 import { createLongText, type Scenarios } from '../scenario';
 
 export const scenarios: Scenarios = {
-  async technician({ openApp, pressButton, capture }) {
+  async technician({ openApp, pressButton, pressControl, proxy, capture }) {
     await openApp('maya@northfield.example', { pushPermission: 'granted' });
     await pressButton('Settings');
     await capture('technician');
+    proxy.failRequests('PATCH /me', 500, 'unexpected');
+    await pressControl('switch', 'Priority changes');
+    await capture('save-failed');
   },
   async admin({ openApp, pressButton, capture }) {
     await openApp('robin@northfield.example', { pushPermission: 'blocked' });
@@ -40,7 +43,7 @@ export const scenarios: Scenarios = {
     await capture('offline-waiting-note');
     await pressButton('Sign out');
     await capture('sign-out-warning');
-    await pressButton('Stay');
+    await pressButton('Cancel');
     proxy.failRequests('POST /tasks/:id/notes', 404, 'not_found');
     await context.reconnectNetwork();
     await page.getByText('Not sent').waitFor();

@@ -39,9 +39,9 @@ function formatShortDay(value: TimeValue, now: number): string {
   );
 }
 
-/** "9:15 AM" */
+/** "9:15 AM", with a no-break space so that "AM" never wraps alone. */
 export function formatTime(value: TimeValue): string {
-  return moment(value).format('LT');
+  return moment(value).format('LT').replace(' ', '\u00a0');
 }
 
 /** "Dec 18", with the year unless it is the current one. */

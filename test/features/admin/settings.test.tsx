@@ -131,7 +131,7 @@ it('reports a failed save and reverts the controls', async () => {
   await pressControl('switch', 'Photos');
 
   expect(
-    await screen.findByText('Could not save your change'),
+    await screen.findByText('Could not save this setting'),
   ).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Photos' })).toBeChecked();
 });
@@ -141,7 +141,7 @@ it('disables the controls while offline, and says why', async () => {
 
   disconnectNetwork();
 
-  expect(await screen.findByText('Connect to make changes.')).toBeOnTheScreen();
+  expect(await screen.findByText('Connect to make changes')).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Photos' })).toBeDisabled();
   expect(screen.getByRole('button', { name: RAISE_LIMIT })).toBeDisabled();
 });

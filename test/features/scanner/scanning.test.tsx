@@ -71,10 +71,10 @@ it('does not alternate between two unknown codes on one label', async () => {
 });
 
 it('turns the torch on', async () => {
-  await pressControl('switch', 'Torch');
+  await pressControl('switch', 'Flashlight');
 
   expect(screen.getByTestId('scanner-view')).toHaveProp('isTorchOn', true);
-  expect(screen.getByRole('switch', { name: 'Torch' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Flashlight' })).toBeChecked();
 });
 
 it('deactivates the camera only while the app is in the background', () => {

@@ -11,10 +11,11 @@ export const admin = {
   users,
   intakeKeys,
   title: 'Admin',
-  offline: 'Connect to make changes.',
+  offline: 'Connect to make changes',
   save: 'Save changes',
   saved: 'Changes saved',
-  removedMessage: 'An administrator did this while the form was open.',
+  removedMessage:
+    'An administrator made this change while you had the form open.',
   goBack: 'Go back',
   tooLong: 'Use at most {{count}} characters.',
   name: { label: 'Name', required: 'Enter a name.' },
@@ -45,7 +46,7 @@ export const admin = {
   settings: {
     taskRules: 'Task rules',
     features: 'Features',
-    saveFailed: 'Could not save your change',
+    saveFailed: 'Could not save this setting',
     selfClaim: {
       title: 'Technicians can take tasks',
       description: 'Shows the Available tab',

@@ -26,6 +26,6 @@ export const auth = {
   checkAgain: 'Check again',
   profileUnavailableTitle: 'Could not load your account',
   profileUnavailableMessage:
-    'The server did not answer. Check your connection and retry.',
+    'The server did not answer. Check your connection and try again.',
   signOut: 'Sign out',
 } as const;

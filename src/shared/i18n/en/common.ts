@@ -28,6 +28,7 @@ export const common = {
   checkFields: 'Check the marked fields',
   offlineSave: 'Connect to save your changes',
   toastHint: 'Opens the details',
+  roleChanged: 'Your role is now {{role}}',
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
@@ -43,7 +44,7 @@ export const common = {
   },
   issue: {
     resolved: 'Resolved',
-    repeated: 'reported {{count}} times · last {{time}}',
+    repeated: 'reported {{count}} times · last\u00a0{{time}}',
   },
   printerPicker: {
     title: 'Choose a printer',

@@ -20,12 +20,13 @@ export const errors = {
   id_conflict: 'This could not be saved. Go back and start again.',
   payload_too_large: 'This is too large to send.',
   task_limit_reached: 'Task limit reached',
-  validation_failed: 'Something you entered is not valid. Check it and retry.',
+  validation_failed:
+    'Something you entered is not valid. Check it and try again.',
   quota_exceeded: 'The limit is reached, so no more can be added.',
-  rate_limited: 'Too many attempts. Wait a moment and retry.',
-  service_unavailable: 'The server is unavailable. Retry in a moment.',
+  rate_limited: 'Too many attempts. Wait a moment and try again.',
+  service_unavailable: 'The server is unavailable. Try again soon.',
   network: 'The server cannot be reached. Check your connection.',
   timeout: 'The server took too long to answer.',
-  cancelled: 'The request was interrupted. Please retry.',
-  unexpected: 'Something went wrong. Please retry.',
+  cancelled: 'The request was interrupted. Try again.',
+  unexpected: 'Something went wrong. Try again.',
 } as const satisfies Record<ApiError['code'], string>;

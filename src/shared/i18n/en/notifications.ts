@@ -7,9 +7,9 @@ export const notifications = {
   markAllReadFailed: 'Could not mark them read',
   loadFailed: 'Could not load notifications',
   loadOlderFailed: 'Could not load older notifications',
-  offline: 'Connect to mark notifications read.',
+  offline: 'Connect to mark notifications read',
   emptyTitle: 'No notifications yet',
   emptyMessage:
     'New assignments, urgent tasks and reported issues appear here.',
-  emptyAction: 'Choose your alerts',
+  emptyAction: 'Notification settings',
 } as const;

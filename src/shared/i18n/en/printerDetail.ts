@@ -66,8 +66,8 @@ export const printerDetail = {
   tasks: {
     title: 'Recent tasks',
     none: 'No tasks yet',
-    noneMessage: 'Work on this printer is listed here.',
+    noneMessage: 'Work on this printer is listed here',
     noneVisible: 'No tasks of yours yet',
-    noneVisibleMessage: 'Your work on this printer is listed here.',
+    noneVisibleMessage: 'Your work on this printer is listed here',
   },
 } as const;

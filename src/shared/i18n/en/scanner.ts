@@ -3,7 +3,7 @@ export const scanner = {
   title: 'Scan label',
   close: 'Close scanner',
   hint: 'Point the camera at the QR code or barcode on the printer’s label',
-  torch: 'Torch',
+  torch: 'Flashlight',
   explanation: {
     title: 'Scan with your camera',
     message:
@@ -25,7 +25,7 @@ export const scanner = {
   failed: {
     title: 'The camera is not available',
     message:
-      'Another app may be using it. Retry, or close the scanner and type the serial.',
+      'Another app may be using it. Try again, or close the scanner and type the serial.',
     action: 'Retry',
   },
 } as const;

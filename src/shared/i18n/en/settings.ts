@@ -5,7 +5,7 @@ export const settings = {
   adminDescription: 'Printers, kiosks, users and features',
   unsentNotes: 'Unsent notes',
   notifications: 'Notifications',
-  offline: 'Connect to change your notifications.',
+  offline: 'Connect to change your notifications',
   preferences: {
     assigned: {
       title: 'Assigned to me',
@@ -46,7 +46,7 @@ export const settings = {
     message_other:
       'They stay on this phone and are sent the next time you sign in here.',
     confirm: 'Sign out anyway',
-    cancel: 'Stay',
+    cancel: 'Cancel',
   },
   version: 'Platen {{version}}',
 } as const;

@@ -20,11 +20,11 @@ export const intakeKeys = {
     label: 'Reports for',
     kiosk: {
       label: 'One kiosk',
-      description: 'Only the printers at that kiosk.',
+      description: 'Only the printers at that kiosk',
     },
     organization: {
       label: 'Whole organization',
-      description: 'Any printer, such as for a help desk.',
+      description: 'Any printer, such as for a help desk',
     },
   },
   created: {

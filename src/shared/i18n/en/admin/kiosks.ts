@@ -25,7 +25,7 @@ export const kiosks = {
   },
   notes: {
     label: 'Notes',
-    placeholder: 'Opening hours, who has the cabinet key…',
+    placeholder: 'Opening hours, who has the cabinet key',
   },
   delete: { title: 'Delete kiosk', description: 'Its printers are kept' },
   confirm: {

@@ -5,8 +5,7 @@ export const printers = {
   loadFailed: 'Could not load printers',
   empty: {
     title: 'No printers yet',
-    message:
-      'Add your first printer to keep track of its issues, supplies and tasks.',
+    message: 'Add your first printer to track its issues and supplies.',
   },
   add: 'Add printer',
   new: 'New printer',

@@ -29,9 +29,9 @@ export const users = {
   },
   role: {
     label: 'Role',
-    technician: 'Works on tasks and looks up printers.',
-    lead: 'Also creates and assigns tasks.',
-    admin: 'Also manages printers, kiosks, users and features.',
+    technician: 'Works on tasks and looks up printers',
+    lead: 'Also creates and assigns tasks',
+    admin: 'Also manages printers, kiosks, users and features',
   },
   selfNotice: {
     title: 'This is your account',
