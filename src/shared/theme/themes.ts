@@ -39,6 +39,7 @@ export const lightTheme = {
     inset: '#F1F5F9',
     skeleton: '#E9EEF5',
     border: '#E2E8F0',
+    strongBorder: '#CBD5E1',
     dangerBorder: '#F8A9A9',
     text: '#0F172A',
     secondaryText: '#52617A',
@@ -75,6 +76,7 @@ export const darkTheme: Theme = {
     inset: '#1B2338',
     skeleton: '#252E45',
     border: '#262F47',
+    strongBorder: '#44516F',
     dangerBorder: '#7F2D35',
     text: '#F1F5F9',
     secondaryText: '#9DAAC2',
@@ -109,4 +111,6 @@ export const headerTheme: Theme = {
     text: '#FFFFFF',
     secondaryText: '#B4C3DA',
   },
+  // These dark tints are too close to the gradient to show a tag's shape.
+  tints: { ...darkTheme.tints, info: '#21417A', neutral: '#36465F' },
 };

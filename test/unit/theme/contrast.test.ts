@@ -58,6 +58,14 @@ describe.each([
   );
 });
 
+it.each(TONES)('keeps a %s tag readable on the header', tone => {
+  const { colors, tints } = headerTheme;
+
+  expect(
+    computeContrast(colors[tone], parseHexColor(tints[tone])),
+  ).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+});
+
 it.each(['text', 'secondaryText', 'danger'] as const)(
   'keeps %s readable on the lightest part of the header',
   colorName => {

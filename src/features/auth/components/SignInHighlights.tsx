@@ -6,7 +6,7 @@ import { SPACE } from '../../../shared/theme';
 
 const HIGHLIGHTS = [
   { name: 'priority', icon: 'sort-variant' },
-  { name: 'printers', icon: 'printer-alert' },
+  { name: 'printers', icon: 'printer-outline' },
   { name: 'offline', icon: 'cloud-off-outline' },
 ] as const;
 

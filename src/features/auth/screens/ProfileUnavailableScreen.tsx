@@ -17,7 +17,7 @@ export function ProfileUnavailableScreen() {
     <ScreenContainer hasHeader={false}>
       <ScrollView contentContainerStyle={contentStyle}>
         <EmptyState
-          icon="cloud-off-outline"
+          icon="cloud-alert-outline"
           tone="danger"
           title={t('auth.profileUnavailableTitle')}
           message={t('auth.profileUnavailableMessage')}

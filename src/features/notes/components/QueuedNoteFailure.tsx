@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import {
-  Button,
+  ButtonRow,
   ConfirmationSheet,
   InsetNote,
   ThemedText,
@@ -28,22 +28,22 @@ export function QueuedNoteFailure({ note }: Props) {
       <ThemedText variant="caption" weight="medium" color="danger">
         {t(`errors.${note.errorCode}`)}
       </ThemedText>
-      <View style={styles.buttons}>
-        <Button
-          label={t('common.retry')}
-          accessibilityLabel={t('notes.retryLabel')}
-          variant="tonal"
-          size="compact"
-          onPress={() => setQueuedNoteError(note.id, null)}
-        />
-        <Button
-          label={t('notes.discard')}
-          accessibilityLabel={t('notes.discardLabel')}
-          variant="dangerTonal"
-          size="compact"
-          onPress={confirmation.open}
-        />
-      </View>
+      <ButtonRow
+        secondary={{
+          label: t('notes.discard'),
+          accessibilityLabel: t('notes.discardLabel'),
+          size: 'compact',
+          onPress: confirmation.open,
+        }}
+        primary={{
+          label: t('common.retry'),
+          accessibilityLabel: t('notes.retryLabel'),
+          icon: 'refresh',
+          variant: 'tonal',
+          size: 'compact',
+          onPress: () => setQueuedNoteError(note.id, null),
+        }}
+      />
       <ConfirmationSheet
         isVisible={confirmation.isVisible}
         onClose={confirmation.close}
@@ -61,5 +61,4 @@ export function QueuedNoteFailure({ note }: Props) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACE.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
 });

@@ -27,6 +27,7 @@ export const NotificationRow = memo(function NotificationRow({
   return (
     <ListRow
       title={title}
+      maxTitleLines={4}
       titleWeight={read ? 'regular' : 'bold'}
       subtitle={subtitle}
       leading={<IconTile {...NOTIFICATION_APPEARANCE[kind]} size="medium" />}

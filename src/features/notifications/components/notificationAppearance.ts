@@ -8,7 +8,7 @@ export const NOTIFICATION_APPEARANCE: Record<
   { icon: IconName; tone: Tone }
 > = {
   assigned: { icon: 'account-arrow-left-outline', tone: 'accent' },
-  priority_change: { icon: 'swap-vertical', tone: 'warning' },
+  priority_change: { icon: 'flag-outline', tone: 'warning' },
   new_urgent: { icon: 'alert-circle-outline', tone: 'danger' },
-  issue_reported: { icon: 'printer-alert', tone: 'neutral' },
+  issue_reported: { icon: 'alert-outline', tone: 'neutral' },
 };

@@ -42,20 +42,21 @@ export function OpenIssueRow({ issue, viewModel, onDismiss }: Props) {
       <IssueRow issue={issue} />
       {viewModel.canDismissIssue && (
         <View style={styles.actions}>
-          {viewModel.canCreateTask && (
-            <Button
-              {...getActionProps(t('printerDetail.issues.createTask'))}
-              variant="tonal"
-              size="compact"
-              onPress={() => viewModel.createTask([issue])}
-            />
-          )}
           <Button
             {...getActionProps(t('printerDetail.issues.dismiss'))}
             variant="secondary"
             size="compact"
             onPress={onDismiss}
           />
+          {viewModel.canCreateTask && (
+            <Button
+              {...getActionProps(t('printerDetail.issues.createTask'))}
+              variant="tonal"
+              size="compact"
+              onPress={() => viewModel.createTask([issue])}
+              style={styles.mainAction}
+            />
+          )}
         </View>
       )}
     </>
@@ -89,6 +90,7 @@ const styles = StyleSheet.create({
     paddingRight: CARD_PADDING,
     paddingBottom: SPACE.md,
   },
+  mainAction: { flexGrow: 1 },
   linkRow: {
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',

@@ -10,7 +10,7 @@ export function PrinterPlaceholder({ viewModel }: Props) {
   if (viewModel.isNotFound) {
     return (
       <EmptyState
-        icon="printer-off-outline"
+        icon="trash-can-outline"
         tone="neutral"
         title={t('printerDetail.deleted.title')}
         message={t('printerDetail.deleted.message')}

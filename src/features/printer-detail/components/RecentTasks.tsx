@@ -35,6 +35,8 @@ export function RecentTasks({ tasks, canViewTeamTasks, onOpenTask }: Props) {
           <ListRow
             key={task.id}
             title={task.title}
+            maxTitleLines={3}
+            maxSubtitleLines={2}
             subtitle={describeTask(task)}
             accessibilityLabel={joinDetails(
               task.title,

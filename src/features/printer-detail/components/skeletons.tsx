@@ -1,4 +1,4 @@
-/** Placeholders in the shape of Printer Detail's cards. */
+/** Placeholders in the shape of Printer Detail's header and cards. */
 import {
   RowGroupSkeleton,
   SectionHeading,
@@ -7,6 +7,16 @@ import {
   SurfaceCard,
 } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
+
+export function HeadingSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="55%" height={24} />
+      <SkeletonBlock width="40%" />
+      <SkeletonBlock height={60} />
+    </Skeleton>
+  );
+}
 
 export function KioskCardSkeleton() {
   return (

@@ -14,6 +14,7 @@ import { KioskCard } from '../components/KioskCard';
 import { PrinterActivity } from '../components/PrinterActivity';
 import { PrinterHeading } from '../components/PrinterHeading';
 import { PrinterPlaceholder } from '../components/PrinterPlaceholder';
+import { HeadingSkeleton } from '../components/skeletons';
 import { usePrinterDetailViewModel } from '../viewmodels/usePrinterDetailViewModel';
 
 export function PrinterDetailScreen({
@@ -39,7 +40,13 @@ export function PrinterDetailScreen({
             />
           )
         }
-        header={printer && <PrinterHeading printer={printer} />}
+        header={
+          printer ? (
+            <PrinterHeading printer={printer} />
+          ) : (
+            viewModel.isLoading && <HeadingSkeleton />
+          )
+        }
         banner={
           <ConnectionBanner
             offlineMessage={viewModel.offlineReason}
@@ -73,8 +80,8 @@ export function PrinterDetailScreen({
       <ActionSheet
         isVisible={menu.isVisible && hasMenu}
         onClose={menu.close}
-        title={printer?.name ?? t('printerDetail.title')}
-        subtitle={printer?.model}
+        title={t('printerDetail.menu.label')}
+        subtitle={printer?.name}
         actions={menuActions}
         disabledReason={viewModel.offlineReason}
       />

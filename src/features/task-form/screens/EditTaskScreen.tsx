@@ -2,7 +2,6 @@
 import { ScrollView } from 'react-native';
 
 import {
-  RowGroupSkeleton,
   ScreenContainer,
   StackHeader,
   useContentStyle,
@@ -12,6 +11,7 @@ import { t } from '../../../shared/i18n';
 import type { StackScreenProps } from '../../../shared/navigation/routes';
 import { TaskPlaceholder } from '../../task-detail';
 import { EditTaskForm } from '../components/EditTaskForm';
+import { TaskFormSkeleton } from '../components/TaskFormSkeleton';
 
 export function EditTaskScreen({ route }: StackScreenProps<'EditTask'>) {
   const { detail, isLoading, isNotFound, error, refresh } = useTaskDetail(
@@ -25,7 +25,7 @@ export function EditTaskScreen({ route }: StackScreenProps<'EditTask'>) {
     <ScreenContainer>
       <StackHeader title={t('taskForm.edit.title')} />
       <ScrollView contentContainerStyle={contentStyle}>
-        {isLoading && <RowGroupSkeleton rowCount={4} />}
+        {isLoading && <TaskFormSkeleton />}
         <TaskPlaceholder
           isNotFound={isNotFound}
           error={error}

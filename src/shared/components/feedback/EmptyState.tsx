@@ -8,8 +8,8 @@ import { IconTile } from '../indicators/IconTile';
 import type { IconName } from '../primitives/Icon';
 import { ThemedText } from '../primitives/ThemedText';
 
-// Below this window height, the large icon would push the action out of view.
-const LARGE_ICON_MIN_HEIGHT = 700;
+// Below this window height, the largest icon would push the action out of view.
+const EXTRA_LARGE_ICON_MIN_HEIGHT = 700;
 
 type Props = {
   icon: IconName;
@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, message, tone, action }: Props) {
       <IconTile
         icon={icon}
         tone={tone}
-        size={height < LARGE_ICON_MIN_HEIGHT ? 'medium' : 'large'}
+        size={height < EXTRA_LARGE_ICON_MIN_HEIGHT ? 'large' : 'extraLarge'}
       />
       <View style={styles.text}>
         <ThemedText role="heading" variant="sheetTitle" style={styles.centered}>

@@ -103,7 +103,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginTop: 10,
     marginBottom: SPACE.md,
     borderRadius: CORNER_RADIUS.pill,
-    backgroundColor: colors.border,
+    backgroundColor: colors.strongBorder,
   },
   body: { gap: SPACE.md, paddingHorizontal: SCREEN_MARGIN },
   footer: {

@@ -41,7 +41,7 @@ export function EditPrinterForm({ initialPrinter }: Props) {
     >
       {isRetired && (
         <NoticeBanner
-          tone="warning"
+          tone="neutral"
           icon="archive-outline"
           title={t('admin.printers.retiredNotice.title')}
           message={t('admin.printers.retiredNotice.message')}
