@@ -25,7 +25,7 @@ export const scenarios: Scenarios = {
     const { pressButton, capture } = context;
     const organization = await context.createOrganization();
     const { admin } = organization;
-    const task = await organization.createTask();
+    const { id: printerId } = await organization.createPrinter();
     await openAdmin(context, admin);
     await pressButton(/^Printers:/);
     await pressButton(/^Library Mono 1/);
@@ -38,13 +38,14 @@ export const scenarios: Scenarios = {
     await pressButton('Cancel');
     await pressButton('Delete printer');
     await capture('printer-delete');
+    const task = await organization.createTask({ printerId });
     await pressButton('Delete');
     await capture('printer-delete-refused');
     await pressButton('Retire');
     await context.page.getByText('Printer retired').waitFor();
     await capture('printer-retired');
     await admin.performTaskAction(task, 'cancel');
-    await admin.api.delete(`/admin/printers/${task.printerId}`);
+    await admin.api.delete(`/admin/printers/${printerId}`);
     await context.page
       .getByText('Printer retired')
       .waitFor({ state: 'hidden' });
