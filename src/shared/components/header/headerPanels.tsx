@@ -1,6 +1,6 @@
 /** The translucent panels of a header: counts, or labelled facts. */
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { t } from '../../i18n';
 import {
@@ -35,6 +35,7 @@ export function StatisticsPanel({ statistics }: { statistics: Statistic[] }) {
             index={index}
             label={label}
             value={`${count}${suffixText}`}
+            style={styles.statistic}
           >
             <ThemedText
               variant="detailTitle"
@@ -71,7 +72,13 @@ export function FactsPanel({ facts }: { facts: Fact[] }) {
   return (
     <View style={styles.panel}>
       {facts.map(({ label, value, isCritical }, index) => (
-        <PanelCell key={label} index={index} label={label} value={value}>
+        <PanelCell
+          key={label}
+          index={index}
+          label={label}
+          value={value}
+          style={styles.fact}
+        >
           <ThemedText variant="caption" color="secondaryText">
             {label}
           </ThemedText>
@@ -92,15 +99,16 @@ type CellProps = PropsWithChildren<{
   index: number;
   label: string;
   value: string;
+  style: ViewStyle;
 }>;
 
-function PanelCell({ index, label, value, children }: CellProps) {
+function PanelCell({ index, label, value, style, children }: CellProps) {
   const styles = useStyles();
   return (
     <View
       accessible
       aria-label={t('common.labelledValue', { label, value })}
-      style={[styles.cell, index > 0 && styles.dividedCell]}
+      style={[styles.cell, style, index > 0 && styles.dividedCell]}
     >
       {children}
     </View>
@@ -116,6 +124,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  cell: { flex: 1, paddingLeft: CARD_PADDING, paddingRight: SPACE.xs },
+  cell: { paddingLeft: CARD_PADDING },
+  statistic: { flex: 1, paddingRight: SPACE.xs },
+  // The fact with the longer value gets the wider cell.
+  fact: { flexGrow: 1, flexShrink: 1, minWidth: '42%', paddingRight: SPACE.md },
   dividedCell: { borderLeftWidth: 1, borderColor: colors.border },
 }));

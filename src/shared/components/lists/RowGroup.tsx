@@ -6,6 +6,11 @@ import { CARD_PADDING, CORNER_RADIUS, createThemedStyles } from '../../theme';
 
 type Props = PropsWithChildren<{ index: number; rowCount: number }>;
 
+export function RowSeparator() {
+  const styles = useStyles();
+  return <View style={styles.separator} />;
+}
+
 /** One row's slice of the card, with corners if it is the first or last. */
 export function RowGroupItem({ index, rowCount, children }: Props) {
   const styles = useStyles();
@@ -17,7 +22,7 @@ export function RowGroupItem({ index, rowCount, children }: Props) {
         index === rowCount - 1 && styles.last,
       ]}
     >
-      {index > 0 && <View style={styles.separator} />}
+      {index > 0 && <RowSeparator />}
       {children}
     </View>
   );

@@ -1,17 +1,17 @@
 /** A sheet with a virtualized list, and a search field when the list is long. */
-import {
-  type ComponentProps,
-  type ReactElement,
-  type ReactNode,
-  useState,
-} from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { type ComponentProps, type ReactElement, useState } from 'react';
+import { FlatList, View } from 'react-native';
 
-import { SCREEN_MARGIN, SPACE } from '../../theme';
+import {
+  CORNER_RADIUS,
+  createThemedStyles,
+  SCREEN_MARGIN,
+  SPACE,
+} from '../../theme';
 import { NoMatchState } from '../feedback/NoMatchState';
 import { NoticeBanner } from '../feedback/NoticeBanner';
 import { SearchField } from '../forms/SearchField';
-import { RowGroupItem } from '../lists/RowGroup';
+import { RowSeparator } from '../lists/RowGroup';
 import { BottomSheet } from './BottomSheet';
 
 const MIN_SEARCHABLE_ITEM_COUNT = 8;
@@ -20,7 +20,7 @@ type ListProps<Item> = {
   items: readonly Item[];
   searchItems: (items: readonly Item[], query: string) => readonly Item[];
   searchPlaceholder: string;
-  renderRow: (item: Item) => ReactNode;
+  renderRow: (item: Item) => ReactElement;
   emptyMessage?: string;
   /** Replaces `emptyMessage` while the items are loading or failed to load. */
   placeholder?: ReactElement | null;
@@ -51,6 +51,7 @@ function PickerList<Item extends { id: string }>({
   placeholder,
   isSearchable,
 }: ListProps<Item> & { isSearchable: boolean }) {
+  const styles = useStyles();
   const [query, setQuery] = useState('');
   const matches = isSearchable ? searchItems(items, query) : items;
   return (
@@ -67,12 +68,10 @@ function PickerList<Item extends { id: string }>({
       <FlatList
         data={matches}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        renderItem={({ item, index }) => (
-          <RowGroupItem index={index} rowCount={matches.length}>
-            {renderRow(item)}
-          </RowGroupItem>
-        )}
+        style={[styles.list, matches.length > 0 && styles.frame]}
+        contentContainerStyle={styles.content}
+        renderItem={({ item }) => renderRow(item)}
+        ItemSeparatorComponent={RowSeparator}
         ListEmptyComponent={
           items.length > 0 ? (
             <NoMatchState cause="search" onClear={() => setQuery('')} />
@@ -87,7 +86,15 @@ function PickerList<Item extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACE.md },
-  list: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
-});
+  list: { marginHorizontal: SCREEN_MARGIN },
+  // The rows scroll inside the card, so its border is never cut off.
+  frame: {
+    flexGrow: 0,
+    borderRadius: CORNER_RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  content: { flexGrow: 1 },
+}));
