@@ -8,6 +8,18 @@ export const scenarios: Scenarios = {
     await disconnectNetwork();
     await capture('sign-in-offline');
   },
+  async signInFailure({ openApp, page, pressButton, proxy, capture }) {
+    await openApp();
+    proxy.failRequests('POST /auth/token');
+    const [popup] = await Promise.all([
+      page.waitForEvent('popup'),
+      pressButton(/^Sign in/),
+    ]);
+    await capture('sign-in-pending');
+    await popup.getByText('Maya Ortiz').click();
+    await page.getByText(/^Sign-in did not finish/).waitFor();
+    await capture('sign-in-failed');
+  },
   async expired({ createOrganization, openApp, page, capture }) {
     const { admin } = await createOrganization();
     await openApp(admin);

@@ -10,6 +10,8 @@ const AUTHORIZATION_QUERY = new URLSearchParams({
   code_challenge: 'a'.repeat(43),
   code_challenge_method: 'S256',
 }).toString();
+const LONG_EMAIL = `${'w'.repeat(64)}@interdisciplinary-research.example`;
+const MAX_CODE_REQUESTS = 5;
 
 export const scenarios: Scenarios = {
   async signIn({ page, serverUrl, fillField, pressButton, capture }) {
@@ -25,6 +27,22 @@ export const scenarios: Scenarios = {
     await pressButton('Send a new code');
     await page.getByRole('status').waitFor();
     await capture('code-resent');
+  },
+  async refusedEmail({ page, serverUrl, fillField, pressButton, capture }) {
+    await page.goto(`${serverUrl}/auth/authorize?${AUTHORIZATION_QUERY}`);
+    await fillField('Work email', 'maya@northfield');
+    await pressButton('Send code');
+    await page.getByRole('alert').waitFor();
+    await capture('email-invalid');
+    await fillField('Work email', LONG_EMAIL);
+    await pressButton('Send code');
+    await page.getByLabel('Six-digit code').waitFor();
+    await capture('code-long-email');
+    for (let count = 0; count < MAX_CODE_REQUESTS; count++) {
+      await pressButton('Send a new code');
+    }
+    await page.getByText('Too many attempts').waitFor();
+    await capture('rate-limited');
   },
   async invalidLink({ page, serverUrl, capture }) {
     await page.goto(`${serverUrl}/auth/authorize`);

@@ -20,6 +20,16 @@ async function openMenuSheet(
 }
 
 export const scenarios: Scenarios = {
+  async notStarted({ capture, openApp, openTab, pressButton, pressText }) {
+    await openApp('maya@northfield.example');
+    await pressText('Replace black toner cartridge');
+    await capture('assigned');
+    await pressButton('Back');
+    await openTab('Available');
+    await pressText('Fuser error, printer out of service');
+    await capture('open');
+  },
+
   async work(context) {
     const { capture, fillField, openTab, page, pressButton, pressText, proxy } =
       context;

@@ -14,6 +14,9 @@ export const scenarios: Scenarios = {
   }) {
     await openApp(TECHNICIAN);
     await capture('mine');
+    await pressButton('Status');
+    await capture('status-filter');
+    await pressButton('Close');
     await pressButton('Priority');
     await capture('priority-filter');
     await pressControl('radio', 'Low');
@@ -22,11 +25,33 @@ export const scenarios: Scenarios = {
     await capture('available');
     await disconnectNetwork();
     await capture('available-offline');
+    await openTab('My Tasks');
+    await pressButton('Clear filters');
+    await capture('mine-offline');
+  },
+  async selfClaimOff({ createOrganization, openApp, capture }) {
+    const organization = await createOrganization({ selfClaim: false });
+    await openApp(await organization.createUser());
+    await capture('empty-self-claim-off');
+  },
+  async newOrganization({ createOrganization, openApp, openTab, capture }) {
+    await openApp((await createOrganization()).admin);
+    await capture('empty-admin');
+    await openTab('Available');
+    await capture('available-empty');
   },
   async loading({ openApp, proxy, capture }) {
     proxy.holdRequests('GET /tasks');
     await openApp('sam@harbor.example');
     await capture('loading');
+  },
+  async timeout({ page, openApp, openTab, proxy, capture }) {
+    proxy.holdRequests('GET /tasks');
+    await openApp(TECHNICIAN);
+    await openTab('Available');
+    await capture('available-loading');
+    await page.getByText('Could not load tasks').last().waitFor();
+    await capture('available-timeout');
   },
   async loadError({ openApp, proxy, capture }) {
     proxy.failRequests('GET /tasks', 500, 'unexpected');

@@ -41,6 +41,35 @@ export const scenarios: Scenarios = {
     await pressButton('Assign to Jon Berg');
     await capture('assign-error');
   },
+  async assigned({ openTab, pressButton, proxy, capture, ...phone }) {
+    const organization = await phone.createOrganization();
+    const { displayName } = await organization.createUser();
+    await organization.createTask();
+    await phone.openApp(organization.admin);
+    await openTab('Team');
+    await pressButton(/^Assign /);
+    await phone.pressControl('radio', displayName);
+    await phone.disconnectNetwork();
+    await capture('assign-offline');
+    await phone.reconnectNetwork();
+    const releaseAssignment = proxy.holdRequests('POST /tasks/:id/assign');
+    await pressButton(`Assign to ${displayName}`);
+    await capture('assign-saving');
+    releaseAssignment();
+    await capture('assigned');
+  },
+  async loading({ openApp, openTab, proxy, capture }) {
+    proxy.holdRequests('GET /tasks');
+    await openApp('lee@harbor.example');
+    await openTab('Team');
+    await capture('loading');
+  },
+  async loadError({ openApp, openTab, proxy, capture }) {
+    proxy.failRequests('GET /tasks', 500, 'unexpected');
+    await openApp(LEAD);
+    await openTab('Team');
+    await capture('load-error');
+  },
   async membersError({ openApp, openTab, pressButton, proxy, capture }) {
     proxy.failRequests('GET /users');
     await openApp(LEAD);
