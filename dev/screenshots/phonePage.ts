@@ -2,6 +2,7 @@
 import type { Locator, Page } from 'playwright-core';
 
 import { TOKENS_STORAGE_KEY } from '../../src/shared/api/tokenStorage';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/shared/components/primitives/useDoubleTapGuard';
 import { FaultProxy } from '../fixtures/FaultProxy';
 import {
   createFixtureOrganization,
@@ -40,15 +41,25 @@ function createPageActions(page: Page, proxy: FaultProxy) {
   const topLayer = page.locator('main, [aria-modal=true]').last();
   const selectVisible = (locator: Locator) =>
     locator.filter({ visible: true }).first();
+  let pressedAt = 0;
+  // The app would take two faster clicks at one point for a double tap.
+  const pressVisible = async (locator: Locator) => {
+    await waitUntil(
+      'the double-tap timeout',
+      () => Date.now() - pressedAt > DOUBLE_TAP_TIMEOUT_MS,
+    );
+    await selectVisible(locator).click();
+    pressedAt = Date.now();
+  };
   const pressControl = (role: Role, name: Name) =>
-    selectVisible(topLayer.getByRole(role, { name, exact: true })).click();
+    pressVisible(topLayer.getByRole(role, { name, exact: true }));
 
   return {
     pressControl,
     pressButton: (name: Name) => pressControl('button', name),
     openTab: (title: string) => pressControl('tab', new RegExp(`^${title}`)),
     pressText: (text: Name) =>
-      selectVisible(topLayer.getByText(text, { exact: true })).click(),
+      pressVisible(topLayer.getByText(text, { exact: true })),
     fillField: (label: Name, text: string) =>
       selectVisible(topLayer.getByLabel(label, { exact: true })).fill(text),
     // A virtualized list grows as it scrolls, so this repeats until none moves.

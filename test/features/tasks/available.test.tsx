@@ -54,8 +54,8 @@ it('opens the task from the toast after Take', async () => {
 it('sends one claim for a double tap', async () => {
   await renderAvailableTasks();
 
-  fireEvent.press(getTakeButton());
-  fireEvent.press(getTakeButton());
+  fireEvent.press(getTakeButton(), { nativeEvent: {} });
+  fireEvent.press(getTakeButton(), { nativeEvent: {} });
 
   await screen.findByText('Added to My Tasks');
   expect(proxy.countRequests(CLAIM_ROUTE)).toBe(1);
@@ -69,7 +69,7 @@ it('ignores a tap on a Take button that has just moved', async () => {
     expect(screen.queryByText('Replace fuser')).not.toBeOnTheScreen(),
   );
 
-  fireEvent.press(getTakeButton('Clean rollers'));
+  fireEvent.press(getTakeButton('Clean rollers'), { nativeEvent: {} });
   clock.mockRestore();
 
   expect(getTakeButton('Clean rollers')).not.toBeBusy();

@@ -26,7 +26,7 @@ async function renderPicker(overrides: Partial<DateTimePickerProps> = {}) {
 }
 
 function pressFooterButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
+  fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: {} });
 }
 
 it('confirms the selected date on Done', async () => {

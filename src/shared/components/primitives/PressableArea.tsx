@@ -7,13 +7,21 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useDoubleTapGuard } from './useDoubleTapGuard';
+
 type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
-export function PressableArea({ style, ...pressableProps }: Props) {
+export function PressableArea({ style, onPress, ...pressableProps }: Props) {
+  const acceptPress = useDoubleTapGuard();
   return (
     <Pressable
       role="button"
       {...pressableProps}
+      onPress={event => {
+        if (acceptPress(event)) {
+          onPress?.(event);
+        }
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

@@ -1,6 +1,6 @@
 /** A modal sheet that slides up from the bottom and stays above the keyboard. */
 import { noop } from 'es-toolkit';
-import { Animated, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../../i18n';
@@ -11,6 +11,7 @@ import {
   ThemeOverrideContext,
 } from '../../theme';
 import { KeyboardAvoidingArea } from '../layout/KeyboardAvoidingArea';
+import { PressableArea } from '../primitives/PressableArea';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { useSheetAnimation } from './useSheetAnimation';
 import { useSheetPresentation } from './useSheetPresentation';
@@ -67,8 +68,7 @@ function SheetOverlay({
         style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}
       />
       <KeyboardAvoidingArea>
-        <Pressable
-          role="button"
+        <PressableArea
           aria-label={t('common.close')}
           onPress={() => onClose()}
           style={[!isFullHeight && styles.fill, { minHeight: top + SPACE.xxl }]}
