@@ -88,3 +88,20 @@ it('submits the single-use code once when Sign in is pressed twice', async () =>
 
   expect(requestCount).toBe(1);
 });
+
+it('shows a toast beside the Back button, not over it', async () => {
+  const organization = await phone.createOrganization();
+  const technician = await organization.createUser();
+  await phone.openApp(technician);
+  await phone.pressButton('Settings');
+
+  await organization.createTask({ assignee: technician });
+
+  const toastLeft = await phone.page
+    .getByRole('alert')
+    .evaluate(element => element.getBoundingClientRect().left);
+  const buttonRight = await phone.page
+    .getByRole('button', { name: 'Back', exact: true })
+    .evaluate(element => element.getBoundingClientRect().right);
+  expect(toastLeft).toBeGreaterThan(buttonRight);
+});

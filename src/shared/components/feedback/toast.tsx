@@ -5,9 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { getErrorMessage, t } from '../../i18n';
+import { useHasBackButton } from '../../navigation/useHasBackButton';
 import {
   CORNER_RADIUS,
   createThemedStyles,
+  MIN_TOUCH_SIZE,
+  SCREEN_MARGIN,
   SPACE,
   type Tone,
 } from '../../theme';
@@ -57,7 +60,13 @@ export function showFailureToast(title: string, error: unknown): void {
 
 /** Mount once, after the navigator and inside GestureHandlerRootView. */
 export function ToastRoot() {
-  return <NotifierRoot />;
+  const styles = useStyles();
+  const hasBackButton = useHasBackButton();
+  return (
+    <View style={[styles.overlay, hasBackButton && styles.besideBackButton]}>
+      <NotifierRoot containerStyle={styles.container} />
+    </View>
+  );
 }
 
 function ToastCard({ toast }: { toast: Toast }) {
@@ -96,6 +105,16 @@ function ToastCard({ toast }: { toast: Toast }) {
 }
 
 const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
+  overlay: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'box-none',
+  },
+  besideBackButton: { left: SCREEN_MARGIN + MIN_TOUCH_SIZE },
+  container: { position: 'absolute' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
