@@ -8,6 +8,7 @@ import { useIsForeground } from '../../shared/hooks/useIsForeground';
 import { synchronize } from '../../shared/services/syncService';
 import { useConnectionStore } from '../../shared/store/connectionStore';
 import { startLiveUpdates } from './liveUpdates';
+import { useRoleChangeToast } from './useRoleChangeToast';
 
 /** Runs live updates, the note queue and alerts while a user is signed in. */
 export function useSessionServices(): void {
@@ -24,4 +25,5 @@ export function useSessionServices(): void {
   useHistoryCacheUpdates();
   useNoteQueueSender();
   useNotificationDelivery();
+  useRoleChangeToast();
 }

@@ -26,6 +26,17 @@ it('adds the Team tab to an open app when the user becomes a lead', async () => 
   expect(await screen.findByRole('tab', { name: 'Team' })).toBeOnTheScreen();
 });
 
+it('tells the user their new role', async () => {
+  const { admin, lead } = await createTeam();
+  await renderApp(lead);
+
+  await admin.api.patch(`/admin/users/${lead.id}`, { role: 'technician' });
+
+  expect(
+    await screen.findByText('Your role is now Technician'),
+  ).toBeOnTheScreen();
+});
+
 it('leaves the Available tab for My Tasks when self-claim is disabled', async () => {
   const { organization, technician } = await createTeam();
   await renderApp(technician);
