@@ -5,6 +5,7 @@ import type { NotificationPage } from '../../../src/shared/api/types';
 import {
   createTeam,
   device,
+  openTab,
   pressButton,
   proxy,
   renderApp,
@@ -47,6 +48,39 @@ it('marks a tapped notification read on the server', async () => {
       await technician.api.get<NotificationPage>('/notifications');
     expect(data.unreadCount).toBe(0);
   });
+});
+
+it('marks only a task’s own notifications read when it opens from a list', async () => {
+  const { organization, technician: assignee } = await createTeam();
+  await organization.createTask({ title: 'Replace fuser', assignee });
+  await organization.createTask({ title: 'Clean rollers', assignee });
+  await renderApp(assignee);
+  await screen.findByRole('button', { name: 'Notifications, 2 unread' });
+
+  await pressButton(/Replace fuser/);
+  await pressButton('Back');
+  await pressButton('Notifications, 1 unread');
+
+  expect(
+    await screen.findByRole('button', { name: /^Unread.*Clean rollers/ }),
+  ).toBeOnTheScreen();
+});
+
+it('marks a reported issue read when its printer opens from the list', async () => {
+  const { organization, lead } = await createTeam();
+  await organization.reportIssue(
+    await organization.createPrinter({ name: 'Library Mono' }),
+  );
+  await renderApp(lead);
+  await screen.findByRole('button', { name: 'Notifications, 1 unread' });
+  await openTab('Printers');
+
+  await pressButton(/Library Mono/);
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', { name: 'Notifications' }),
+  ).toBeOnTheScreen();
 });
 
 it('opens the printer of a reported issue', async () => {

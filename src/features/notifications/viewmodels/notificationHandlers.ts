@@ -1,4 +1,4 @@
-/** What happens when a notification arrives, and when the user taps one. */
+/** What happens when a notification arrives, and when the user opens its subject. */
 import { StackActions } from '@react-navigation/native';
 
 import { runInBackground } from '../../../shared/api/runInBackground';
@@ -11,16 +11,32 @@ import {
   addNotification,
   markNotificationRead,
 } from '../services/notificationService';
+import { useNotificationStore } from '../store/notificationStore';
 
-export function openNotification({
-  id,
-  read,
-  taskId,
-  printerId,
-}: NotificationSummary): void {
+function markReadInBackground({ id, read }: NotificationSummary): void {
   if (!read && !getIsOffline()) {
     runInBackground(markNotificationRead(id));
   }
+}
+
+function isLinkedToCurrentScreen({
+  taskId,
+  printerId,
+}: NotificationSummary): boolean {
+  const route = navigationRef.getCurrentRoute();
+  return taskId === null
+    ? route?.name === 'PrinterDetail' && route.params.printerId === printerId
+    : route?.name === 'TaskDetail' && route.params.taskId === taskId;
+}
+
+/** Marks the notifications that link to the open task or printer as read. */
+export function markCurrentScreenNotificationsRead(): void {
+  const { items } = useNotificationStore.getState();
+  items.filter(isLinkedToCurrentScreen).forEach(markReadInBackground);
+}
+
+export function openNotification(notification: NotificationSummary): void {
+  const { taskId, printerId } = notification;
   // `navigate` would reuse an open detail screen that shows another record.
   if (taskId !== null) {
     navigationRef.dispatch(StackActions.push('TaskDetail', { taskId }));
@@ -29,6 +45,7 @@ export function openNotification({
   } else {
     // A notification about several offline printers links to none of them.
     navigationRef.navigate('Tabs', { screen: 'Printers' }, { pop: true });
+    markReadInBackground(notification);
   }
 }
 
