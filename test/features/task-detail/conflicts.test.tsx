@@ -130,6 +130,16 @@ it('keeps a note for a task that was cancelled while it was typed', async () => 
   expect(await waitForNoteTexts(lead, task)).toEqual([TYPED_TEXT]);
 });
 
+it('confirms that the text was kept as a note', async () => {
+  const { lead, task } = await renderTaskDetail();
+  await typeResolution(TYPED_TEXT);
+  await lead.performTaskAction(task, 'assign', { assigneeId: lead.id });
+
+  await pressButton('Keep as note');
+
+  expect(await screen.findByText('Kept as a note')).toBeOnTheScreen();
+});
+
 it('keeps text that is too short for a resolution as a note', async () => {
   const { lead, task } = await renderTaskDetail();
   await typeResolution('Done');

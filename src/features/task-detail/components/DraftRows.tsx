@@ -62,7 +62,7 @@ function DraftRow({ text, ...rowProps }: RowProps) {
       leading={<IconTile icon="pencil-outline" size="small" />}
     >
       <ThemedText variant="caption" color="secondaryText" numberOfLines={2}>
-        {text}
+        {text.replace(/\s+/g, ' ')}
       </ThemedText>
     </ListRow>
   );

@@ -4,7 +4,13 @@ import { useEffect, useEffectEvent } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import type { TaskSummary } from '../../../shared/api/types';
-import { type SheetProps, useFormSubmission } from '../../../shared/components';
+import {
+  type SheetProps,
+  showSuccessToast,
+  useFormSubmission,
+} from '../../../shared/components';
+import { t } from '../../../shared/i18n';
+import { formatTaskReference } from '../../../shared/utils/tasks';
 import {
   type DraftKind,
   enqueueNote,
@@ -82,6 +88,11 @@ export function useTaskTextForm(sheet: TextSheetProps, options: Options) {
       } else {
         await enqueueNote(sheet.lastKnownTask, text);
         sheet.onNoteAdded();
+        // The timeline is hidden if the user can no longer view the task.
+        showSuccessToast(
+          t('taskDetail.conflict.kept'),
+          formatTaskReference(sheet.lastKnownTask),
+        );
       }
       removeSentText(text);
     },

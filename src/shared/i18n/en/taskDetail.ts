@@ -125,6 +125,7 @@ export const taskDetail = {
     reassigned: 'It now belongs to {{name}}.',
     released: 'It was returned to the pool.',
     keep: 'Keep as note',
+    kept: 'Kept as a note',
     discard: 'Discard',
   },
 } as const;
