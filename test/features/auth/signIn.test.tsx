@@ -96,6 +96,16 @@ it('returns to Sign-in when an account without a membership signs out', async ()
   expect(await screen.findByText(SIGN_IN_LABEL)).toBeOnTheScreen();
 });
 
+it('reports on Check again that the account still has no access', async () => {
+  await launchApp(await createAccountWithoutMembership());
+
+  await pressButton('Check again');
+
+  expect(
+    await screen.findByText('You do not have access yet.'),
+  ).toBeOnTheScreen();
+});
+
 it('opens the app on Check again after an admin adds the account', async () => {
   const organization = await createOrganization();
   const account = await createAccountWithoutMembership();

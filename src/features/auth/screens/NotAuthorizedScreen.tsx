@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import {
   Button,
   EmptyState,
+  NoticeBanner,
   ScreenContainer,
   useContentStyle,
 } from '../../../shared/components';
@@ -11,7 +12,7 @@ import { useAccountErrorViewModel } from '../viewmodels/useAccountErrorViewModel
 
 /** Shown to an account without a membership, and to a disabled user. */
 export function NotAuthorizedScreen() {
-  const { retry, isRetrying, signOut } = useAccountErrorViewModel();
+  const { retry, isRetrying, hasRetried, signOut } = useAccountErrorViewModel();
   const contentStyle = useContentStyle();
   return (
     <ScreenContainer hasHeader={false}>
@@ -28,6 +29,9 @@ export function NotAuthorizedScreen() {
             onPress: signOut,
           }}
         />
+        {hasRetried && (
+          <NoticeBanner tone="neutral" message={t('auth.stillNotAuthorized')} />
+        )}
         <Button
           label={t('auth.checkAgain')}
           variant="link"

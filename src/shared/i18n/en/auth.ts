@@ -22,8 +22,9 @@ export const auth = {
     'Your session has ended. Sign in again; any unsent notes are kept.',
   offline: 'Connect to sign in',
   notAuthorizedMessage:
-    'Ask your organization’s administrator to add you, or sign in with another account.',
+    'Ask your organization’s administrator for access, or sign in with another account.',
   checkAgain: 'Check again',
+  stillNotAuthorized: 'You do not have access yet.',
   profileUnavailableTitle: 'Could not load your account',
   profileUnavailableMessage:
     'The server did not answer. Check your connection and try again.',
