@@ -1,6 +1,7 @@
 /** Editing, retiring, restoring and deleting a printer. */
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { getTasks } from '../../../src/shared/store/taskStore';
 import {
   createOrganization,
   fillField,
@@ -69,10 +70,22 @@ it('deletes a printer without open tasks', async () => {
   expect(await fetchAdminRows(admin, 'printers')).toEqual([]);
 });
 
-it('offers Retire when open tasks block the deletion', async () => {
-  const { organization, admin, printerId } = await openEditPrinter();
+it('offers Retire instead of the delete confirmation for a printer with open tasks', async () => {
+  const { organization, printerId } = await openEditPrinter();
   await organization.createTask({ printerId });
+  await waitFor(() => expect(getTasks()).toHaveLength(1));
+
   await pressButton('Delete printer');
+
+  expect(
+    await screen.findByText('This printer has open tasks'),
+  ).toBeOnTheScreen();
+});
+
+it('offers Retire when a new task blocks the confirmed deletion', async () => {
+  const { organization, admin, printerId } = await openEditPrinter();
+  await pressButton('Delete printer');
+  await organization.createTask({ printerId });
   await pressButton('Delete');
   await screen.findByText('This printer has open tasks');
 

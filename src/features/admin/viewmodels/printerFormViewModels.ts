@@ -15,6 +15,8 @@ import {
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { t } from '../../../shared/i18n';
 import { usePrinter } from '../../../shared/store/printerStore';
+import { getTasks } from '../../../shared/store/taskStore';
+import { isTaskClosed } from '../../../shared/utils/tasks';
 import {
   createPrinter,
   deletePrinter,
@@ -27,6 +29,12 @@ import { useConfirmation } from './useConfirmation';
 type PrinterAction = 'retire' | 'delete' | 'retireInstead';
 
 const resolver = zodResolver(printerFormSchema);
+
+function hasOpenTasks(printerId: string): boolean {
+  return getTasks().some(
+    task => task.printerId === printerId && !isTaskClosed(task),
+  );
+}
 
 export function useNewPrinterViewModel() {
   const closeForm = useCloseForm();
@@ -103,7 +111,9 @@ export function useEditPrinterViewModel(initialPrinter: PrinterSummary) {
     isRemoved: storedPrinter === undefined && !confirmation.isPending,
     requestedAction,
     requestAction: (action: PrinterAction) => {
-      setRequestedAction(action);
+      const shouldOfferRetire =
+        action === 'delete' && !isRetired && hasOpenTasks(printer.id);
+      setRequestedAction(shouldOfferRetire ? 'retireInstead' : action);
       confirmation.open();
     },
     sheetProps: confirmation.getSheetProps(
