@@ -52,8 +52,12 @@ async def test_page_assets_are_served_by_the_server_itself(client):
 
     paths = set(re.findall(r'(?:href|src)="(.*?)"', page.text))
 
-    assert paths == {"/auth/static/logo.svg", "/auth/static/sign-in.css"}
-    assert [(await client.get(path)).status_code for path in paths] == [200, 200]
+    assert paths == {
+        "/auth/static/logo.svg",
+        "/auth/static/sign-in.css",
+        "/auth/static/sign-in.js",
+    }
+    assert {(await client.get(path)).status_code for path in paths} == {200}
 
 
 async def test_page_cannot_be_framed(client):
