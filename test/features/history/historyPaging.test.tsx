@@ -58,21 +58,32 @@ it('loads the next page when the end of the list is in view', async () => {
   expect(proxy.countRequests(NEXT_PAGE_ROUTE)).toBe(1);
 });
 
-it('keeps the loaded tasks after a failed next page, and continues on Retry', async () => {
-  const removeFailure = proxy.failRequests(
-    NEXT_PAGE_ROUTE,
-    429,
-    'rate_limited',
-  );
-  await scrollToEnd();
-  await screen.findByText('Could not load older tasks');
-  expect(countFirstPageRows()).toBe(PAGE_SIZE);
+describe('a failed next page', () => {
+  async function failNextPage() {
+    const removeFailure = proxy.failRequests(
+      NEXT_PAGE_ROUTE,
+      429,
+      'rate_limited',
+    );
+    await scrollToEnd();
+    await screen.findByText('Could not load older tasks');
+    removeFailure();
+  }
 
-  removeFailure();
-  await pressButton('Retry');
+  it('keeps the loaded tasks', async () => {
+    await failNextPage();
 
-  expect(await screen.findByText('Oldest job')).toBeOnTheScreen();
-  expect(proxy.countRequests(NEXT_PAGE_ROUTE)).toBe(2);
+    expect(countFirstPageRows()).toBe(PAGE_SIZE);
+  });
+
+  it('loads on Retry', async () => {
+    await failNextPage();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Oldest job')).toBeOnTheScreen();
+    expect(proxy.countRequests(NEXT_PAGE_ROUTE)).toBe(2);
+  });
 });
 
 it('says that older tasks need a connection while offline', () => {

@@ -77,11 +77,17 @@ it('turns the torch on', async () => {
   expect(screen.getByRole('switch', { name: 'Flashlight' })).toBeChecked();
 });
 
-it('deactivates the camera only while the app is in the background', () => {
+it('deactivates the camera in the background', () => {
   setAppState('background');
+
   expect(screen.getByTestId('scanner-view')).toHaveProp('isActive', false);
+});
+
+it('reactivates the camera in the foreground', () => {
+  setAppState('background');
 
   setAppState('active');
+
   expect(screen.getByTestId('scanner-view')).toHaveProp('isActive', true);
 });
 
