@@ -40,6 +40,17 @@ it('creates a task with every field', async () => {
   ]);
 });
 
+it('sends no edit after creating a task whose title has repeated spaces', async () => {
+  await openNewTask();
+  await choosePrinter();
+  await fillField('Title', 'Replace   fuser');
+
+  await pressButton('Create task');
+
+  await screen.findByText('Task created');
+  expect(proxy.countRequests('PATCH /tasks/:id')).toBe(0);
+});
+
 it('saves the due time from the date picker', async () => {
   const { fetchCreatedTasks } = await openNewTask();
   const dueAt = moment().add(3, 'days').startOf('hour').toDate();

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { Role } from '../../../shared/api/types';
 import { t } from '../../../shared/i18n';
+import { createTextSchema } from '../../../shared/utils/textSchema';
 
 const MAX_NAME_LENGTH = 80;
 const MAX_SERIAL_LENGTH = 64;
@@ -16,13 +17,6 @@ export const ROLES = [
   'admin',
 ] as const satisfies readonly Role[];
 export const KEY_SCOPES = ['kiosk', 'organization'] as const;
-
-function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, t('admin.tooLong', { count: maxLength }));
-}
 
 const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(
   1,

@@ -9,23 +9,17 @@ import {
 } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import { useIsOffline } from '../../../shared/store/connectionStore';
+import { createTextSchema } from '../../../shared/utils/textSchema';
 import { reportIssue } from '../services/issueService';
 
 const MIN_SUMMARY_LENGTH = 3;
 const MAX_SUMMARY_LENGTH = 200;
 
 const reportSchema = z.object({
-  summary: z
-    .string()
-    .trim()
-    .min(
-      MIN_SUMMARY_LENGTH,
-      t('printerDetail.report.tooShort', { count: MIN_SUMMARY_LENGTH }),
-    )
-    .max(
-      MAX_SUMMARY_LENGTH,
-      t('printerDetail.report.tooLong', { count: MAX_SUMMARY_LENGTH }),
-    ),
+  summary: createTextSchema(MAX_SUMMARY_LENGTH).min(
+    MIN_SUMMARY_LENGTH,
+    t('printerDetail.report.tooShort', { count: MIN_SUMMARY_LENGTH }),
+  ),
 });
 
 export function useReportIssueViewModel(

@@ -2,14 +2,12 @@
 import { z } from 'zod';
 
 import { t } from '../../../shared/i18n';
+import { createTextSchema } from '../../../shared/utils/textSchema';
 
 const MAX_TEXT_LENGTH = 1000;
 const MIN_RESOLUTION_LENGTH = 5;
 
-const textSchema = z
-  .string()
-  .trim()
-  .max(MAX_TEXT_LENGTH, t('taskDetail.textTooLong', { max: MAX_TEXT_LENGTH }));
+const textSchema = createTextSchema(MAX_TEXT_LENGTH);
 
 export const noteSchema = z.object({
   text: textSchema.min(1, t('taskDetail.note.required')),

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { TaskType } from '../../../shared/api/types';
 import { t } from '../../../shared/i18n';
 import { TASK_PRIORITIES } from '../../../shared/utils/tasks';
+import { createTextSchema } from '../../../shared/utils/textSchema';
 
 const MIN_TITLE_LENGTH = 3;
 export const MAX_TITLE_LENGTH = 120;
@@ -19,21 +20,14 @@ export const TASK_TYPES = [
 export const taskFormSchema = z.object({
   printerId: z.string().min(1, t('taskForm.printer.required')),
   issueIds: z.array(z.string()),
-  title: z
-    .string()
-    .trim()
+  title: createTextSchema(MAX_TITLE_LENGTH)
+    // As on the server, so that a saved title equals the submitted one.
+    .overwrite(title => title.replace(/\s+/g, ' '))
     .min(
       MIN_TITLE_LENGTH,
       t('taskForm.title.tooShort', { count: MIN_TITLE_LENGTH }),
-    )
-    .max(MAX_TITLE_LENGTH, t('taskForm.tooLong', { count: MAX_TITLE_LENGTH })),
-  description: z
-    .string()
-    .trim()
-    .max(
-      MAX_DESCRIPTION_LENGTH,
-      t('taskForm.tooLong', { count: MAX_DESCRIPTION_LENGTH }),
     ),
+  description: createTextSchema(MAX_DESCRIPTION_LENGTH),
   type: z.enum(TASK_TYPES),
   priority: z.enum(TASK_PRIORITIES),
   dueAt: z.string().nullable(),

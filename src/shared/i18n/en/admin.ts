@@ -17,7 +17,6 @@ export const admin = {
   removedMessage:
     'An administrator made this change while you had the form open.',
   goBack: 'Go back',
-  tooLong: 'Use at most {{count}} characters.',
   name: { label: 'Name', required: 'Enter a name.' },
   kioskPicker: {
     label: 'Kiosk',

@@ -25,6 +25,7 @@ export const common = {
   loadFailed: 'Could not load',
   refreshFailed: 'Could not refresh',
   offlineBanner: 'Offline, showing last update',
+  tooLong: 'Use at most {{count}} characters.',
   checkFields: 'Check the marked fields',
   offlineSave: 'Connect to save your changes',
   toastHint: 'Opens the details',

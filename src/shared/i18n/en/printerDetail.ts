@@ -57,7 +57,6 @@ export const printerDetail = {
     placeholder: 'Tray 2 jams on every job',
     hint: 'Team leads are alerted.',
     tooShort: 'Describe the issue in at least {{count}} characters.',
-    tooLong: 'Use at most {{count}} characters.',
     submit: 'Send report',
     offline: 'Connect to send this report',
     done: 'Issue reported',

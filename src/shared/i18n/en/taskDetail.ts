@@ -69,7 +69,6 @@ export const taskDetail = {
     complete: 'Connect to pause or complete this task',
     change: 'Connect to change this task',
   },
-  textTooLong: 'Use at most {{max}} characters.',
   note: {
     label: 'Note',
     placeholder: 'What did you find or do?',

@@ -33,7 +33,6 @@ export const taskForm = {
     label: 'Description',
     placeholder: 'Symptoms, parts to bring, who to ask',
   },
-  tooLong: 'Use at most {{count}} characters.',
   type: 'Type',
   priority: 'Priority',
   due: {
