@@ -9,7 +9,7 @@ import {
 import { t } from '../../../shared/i18n';
 import { useIsOffline } from '../../../shared/store/connectionStore';
 import { useDraft } from '../../notes';
-import type { SheetName } from '../viewmodels/taskControls';
+import type { SheetName } from '../utils/taskControls';
 
 type Props = {
   taskId: string;

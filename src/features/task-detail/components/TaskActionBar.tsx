@@ -5,8 +5,8 @@ import type { TaskSummary } from '../../../shared/api/types';
 import { BottomBar, Button } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import { CARD_GAP, SPACE } from '../../../shared/theme';
+import type { SheetName } from '../utils/taskControls';
 import { useActionBarViewModel } from '../viewmodels/useActionBarViewModel';
-import type { SheetName } from '../viewmodels/taskControls';
 import { ACTION_ICONS } from './actionIcons';
 
 // With less window width than this per button, only the labels fit in one row.

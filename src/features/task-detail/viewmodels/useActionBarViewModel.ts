@@ -7,7 +7,11 @@ import { executeTaskCommand } from '../../../shared/services/taskService';
 import { useIsOffline } from '../../../shared/store/connectionStore';
 import { formatTaskReference } from '../../../shared/utils/tasks';
 import { useClaimTask } from '../../tasks';
-import { type BarAction, listBarActions, type SheetName } from './taskControls';
+import {
+  type BarAction,
+  listBarActions,
+  type SheetName,
+} from '../utils/taskControls';
 
 type Handler = { run: () => void; isPending?: boolean };
 

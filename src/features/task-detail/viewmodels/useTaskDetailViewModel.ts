@@ -14,7 +14,7 @@ import {
   isSheetAvailable,
   type MenuAction,
   type SheetName,
-} from './taskControls';
+} from '../utils/taskControls';
 
 /** Identifies a task after it has left the store, from memory or from a draft. */
 function useLastKnownTask(

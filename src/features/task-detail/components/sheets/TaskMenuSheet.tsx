@@ -3,10 +3,7 @@ import type { TaskSummary } from '../../../../shared/api/types';
 import { ActionSheet, type SheetProps } from '../../../../shared/components';
 import { t } from '../../../../shared/i18n';
 import { formatTaskReference } from '../../../../shared/utils/tasks';
-import {
-  listMenuActions,
-  type MenuAction,
-} from '../../viewmodels/taskControls';
+import { listMenuActions, type MenuAction } from '../../utils/taskControls';
 import { useOfflineReason } from '../../viewmodels/useOfflineReason';
 import { ACTION_ICONS } from '../actionIcons';
 

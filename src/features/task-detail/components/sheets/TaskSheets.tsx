@@ -2,7 +2,7 @@
 import type { IssueSummary } from '../../../../shared/api/types';
 import type { SheetProps } from '../../../../shared/components';
 import { AssignSheet } from '../../../team';
-import type { MenuAction, SheetName } from '../../viewmodels/taskControls';
+import type { MenuAction, SheetName } from '../../utils/taskControls';
 import type { TextSheetProps } from '../../viewmodels/useTaskTextForm';
 import { CancelSheet } from './CancelSheet';
 import { CompleteSheet } from './CompleteSheet';
