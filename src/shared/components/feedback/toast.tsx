@@ -31,9 +31,12 @@ type Toast = {
   onPress?: () => void;
 };
 
-// The notifier keeps a hidden toast mounted off screen, where screen readers
-// would still find it, so the card of that toast renders nothing.
-const useToastStore = create<{ hiddenToast: Toast | null }>(() => ({
+type ToastState = { latestToast: Toast | null; hiddenToast: Toast | null };
+
+// The notifier keeps its button and a hidden toast mounted off screen, where
+// screen readers would still find them.
+const useToastStore = create<ToastState>(() => ({
+  latestToast: null,
   hiddenToast: null,
 }));
 
@@ -41,6 +44,7 @@ export function showToast(toast: Toast): void {
   AccessibilityInfo.announceForAccessibility(
     joinDetails(toast.title, toast.message),
   );
+  useToastStore.setState({ latestToast: toast });
   Notifier.showNotification({
     Component: ToastCard,
     componentProps: { toast },
@@ -62,8 +66,14 @@ export function showFailureToast(title: string, error: unknown): void {
 export function ToastRoot() {
   const styles = useStyles();
   const hasBackButton = useHasBackButton();
+  const isIdle = useToastStore(
+    state => state.latestToast === state.hiddenToast,
+  );
   return (
-    <View style={[styles.overlay, hasBackButton && styles.besideBackButton]}>
+    <View
+      aria-hidden={isIdle}
+      style={[styles.overlay, hasBackButton && styles.besideBackButton]}
+    >
       <NotifierRoot containerStyle={styles.container} />
     </View>
   );
@@ -123,7 +133,7 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
     padding: SPACE.md,
     borderRadius: CORNER_RADIUS.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.strongBorder,
     backgroundColor: colors.raisedSurface,
     boxShadow: floatingShadow,
   },
