@@ -1,5 +1,5 @@
 /** Groups and counts the rows of the Printers tab. */
-import { compact, groupBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import type { PrinterStatus, PrinterSummary } from '../../../shared/api/types';
 import { t } from '../../../shared/i18n';
@@ -10,22 +10,15 @@ export type PrinterSection = {
   data: PrinterSummary[];
 };
 
-const SECTION_KEYS: Record<PrinterStatus, PrinterSection['key']> = {
-  attention: 'attention',
-  offline: 'attention',
-  ok: 'ok',
-  retired: 'retired',
-};
-
 /** Returns the non-empty sections. Printers with more open issues come first. */
 export function groupPrinters(
   sortedPrinters: readonly PrinterSummary[],
 ): PrinterSection[] {
-  const {
-    attention = [],
-    ok = [],
-    retired = [],
-  } = groupBy(sortedPrinters, printer => SECTION_KEYS[printer.status]);
+  const filterByStatus = (...statuses: PrinterStatus[]) =>
+    sortedPrinters.filter(printer => statuses.includes(printer.status));
+  const attention = filterByStatus('attention', 'offline');
+  const ok = filterByStatus('ok');
+  const retired = filterByStatus('retired');
   attention.sort(
     (first, second) => second.openIssueCount - first.openIssueCount,
   );
